@@ -1,0 +1,4 @@
+export * from './calendar.js';
+export * from './formatDate.js';
+export * from './months.js';
+export * from './schemas.js';

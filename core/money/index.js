@@ -1,0 +1,5 @@
+export * from './conversion.js';
+export * from './currencies.js';
+export * from './formatAmount.js';
+export * from './parseAmount.js';
+export * from './schemas.js';
