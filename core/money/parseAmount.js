@@ -8,7 +8,8 @@ const CURRENCY_MARKERS = new Set(
     (marker) => marker.toLowerCase(),
   ),
 );
-const AMOUNT_PATTERN = /^([^\d.,]*(?:[a-z]\.)?\s*)([.,]?\d[\d.,'’\s]*)(\D*)$/i;
+// Prefix, number and suffix. A period after a letter, as in "Rs.50", belongs to the prefix.
+const AMOUNT_PATTERN = /^((?:[a-z]\.|[^\d.,])*)([.,]?\d[\d.,'’\s]*)(\D*)$/i;
 const MINUS_PATTERN = /[-−–]/;
 // Groups of three, or Indian groups of two before the last three, with one separator throughout.
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\1)*\d{3}$/;
