@@ -1,0 +1,2 @@
+export * from './cuisineTable.js';
+export * from './inferCuisine.js';
