@@ -1,0 +1,93 @@
+import { toInstant } from '@doughkeep/core/dates';
+import { addDays } from 'date-fns/addDays';
+
+import { BillingError } from '@/services/billing/BillingError';
+import { INACTIVE_ENTITLEMENT } from '@/services/billing/plans';
+
+const PERIOD_DAYS = { yearly: 365, weekly: 7 };
+const TRIAL_DAYS = 7;
+
+/** A Billing without a store. A subscription renews until `lapseSubscription` is called. */
+export function createFakeBilling({ clock }) {
+  const listeners = new Set();
+  let entitlement = INACTIVE_ENTITLEMENT;
+  let purchaseOutcome = 'purchased';
+  let pendingPlanId = null;
+  let restorablePlanId = null;
+  let isStoreAvailable = true;
+  let isTrialEligible = true;
+
+  function assertStoreAvailable() {
+    if (!isStoreAvailable) throw new BillingError('store_unavailable', 'The fake store is unavailable');
+  }
+
+  function setEntitlement(nextEntitlement) {
+    entitlement = nextEntitlement;
+    listeners.forEach((listener) => listener(entitlement));
+  }
+
+  function getTrialDays(planId) {
+    return planId === 'yearly' && isTrialEligible ? TRIAL_DAYS : null;
+  }
+
+  function startSubscription(planId) {
+    const expiresAt = addDays(clock.getNow(), getTrialDays(planId) ?? PERIOD_DAYS[planId]);
+    isTrialEligible = false;
+    pendingPlanId = null;
+    restorablePlanId = null;
+    setEntitlement({ active: true, plan: planId, expires_at: toInstant(expiresAt) });
+  }
+
+  return {
+    async getPlans() {
+      assertStoreAvailable();
+      return [
+        { id: 'yearly', priceText: '$39.99', trialDays: getTrialDays('yearly') },
+        { id: 'weekly', priceText: '$2.99', trialDays: getTrialDays('weekly') },
+      ];
+    },
+    async purchase(planId) {
+      assertStoreAvailable();
+      if (purchaseOutcome === 'failed') {
+        throw new BillingError('purchase_failed', `The fake store declined plan ${planId}`);
+      }
+      if (purchaseOutcome === 'pending') pendingPlanId = planId;
+      if (purchaseOutcome === 'purchased') startSubscription(planId);
+      return { status: purchaseOutcome, entitlement };
+    },
+    async restore() {
+      assertStoreAvailable();
+      if (restorablePlanId) startSubscription(restorablePlanId);
+      return entitlement;
+    },
+    async getEntitlement() {
+      assertStoreAvailable();
+      return entitlement;
+    },
+    subscribeToEntitlement(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async openSubscriptionPage() {},
+
+    // Simulation controls
+    startSubscription,
+    lapseSubscription: () => setEntitlement(INACTIVE_ENTITLEMENT),
+    approvePendingPurchase() {
+      if (pendingPlanId) startSubscription(pendingPlanId);
+    },
+    /** @param {'purchased' | 'cancelled' | 'pending' | 'failed'} outcome */
+    setPurchaseOutcome(outcome) {
+      purchaseOutcome = outcome;
+    },
+    setRestorablePlan(planId) {
+      restorablePlanId = planId;
+    },
+    setStoreAvailable(isAvailable) {
+      isStoreAvailable = isAvailable;
+    },
+    setTrialEligible(isEligible) {
+      isTrialEligible = isEligible;
+    },
+  };
+}
