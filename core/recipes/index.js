@@ -1,0 +1,2 @@
+export * from './findIngredientsInText.js';
+export * from './ingredients.js';

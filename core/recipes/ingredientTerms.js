@@ -1,0 +1,80 @@
+import { foldText } from '../text/index.js';
+
+/** Other names of an ingredient, and products that can replace it, in the singular. */
+const ALIASES = {
+  onion: ['onion', 'shallot'],
+  tomato: ['tomato', 'cherry tomato'],
+  potato: ['potato'],
+  carrot: ['carrot'],
+  bell_pepper: ['bell pepper', 'sweet pepper', 'green pepper', 'yellow pepper', 'red peppers', 'capsicum'],
+  mushroom: ['mushroom'],
+  lettuce: ['romaine', 'romaine lettuce', 'butter lettuce', 'salad leaves'],
+  zucchini: ['courgette'],
+  eggplant: ['aubergine', 'brinjal'],
+  sweet_potato: ['sweet potato'],
+  spring_onion: ['spring onion', 'green onion', 'salad onion', 'scallion'],
+  avocado: ['avocado'],
+  chilli: ['chilies', 'chili pepper', 'chilli pepper', 'green chilli', 'red chilli', 'jalapeno'],
+  cilantro: ['fresh coriander', 'coriander leaves'],
+  lemon: ['lemon'],
+  lime: ['lime'],
+  banana: ['banana'],
+  egg: ['egg'],
+  cheese: ['cheddar', 'cheddar cheese', 'gouda', 'gouda cheese', 'emmental', 'monterey jack'],
+  yogurt: ['yogurt', 'yoghurt', 'dahi'],
+  mozzarella: ['mozzarella cheese'],
+  parmesan: ['parmesan cheese', 'parmigiano reggiano', 'grana padano'],
+  feta: ['feta cheese'],
+  halloumi: ['halloumi cheese'],
+  paneer: ['paneer cheese'],
+  cream_cheese: ['soft cheese'],
+  tofu: ['tofu'],
+  hummus: ['houmous'],
+  chicken: ['chicken', 'chicken breast', 'chicken thigh'],
+  ground_beef: ['beef mince', 'minced beef', 'steak mince'],
+  steak: ['beef steak', 'sirloin', 'sirloin steak'],
+  sausage: ['sausage', 'pork sausage'],
+  white_fish: ['cod', 'haddock', 'pollock', 'tilapia'],
+  salmon: ['salmon'],
+  shrimp: ['shrimp', 'prawn'],
+  bread: ['sourdough', 'sourdough bread'],
+  tortilla: ['tortilla', 'tortilla wrap', 'corn tortilla'],
+  pita: ['pita', 'pitta', 'pita bread', 'pitta bread', 'flatbread', 'naan', 'naan bread'],
+  burger_bun: ['burger bun', 'hamburger bun', 'brioche bun'],
+  peas: ['petits pois'],
+  sweetcorn: ['corn'],
+  rice: ['basmati', 'basmati rice'],
+  pasta: ['spaghetti', 'penne', 'penne pasta', 'fusilli', 'macaroni', 'linguine', 'rigatoni'],
+  noodles: ['egg noodles', 'ramen', 'ramen noodles', 'udon', 'udon noodles'],
+  oats: ['oatmeal'],
+  red_lentils: ['red split lentils', 'masoor dal'],
+  canned_tomatoes: ['canned tomato', 'tinned tomato', 'diced tomato', 'crushed tomato', 'passata'],
+  chickpeas: ['chick peas', 'garbanzo beans'],
+  black_beans: ['kidney beans', 'pinto beans'],
+  pineapple: ['pineapple'],
+  breadcrumbs: ['bread crumbs', 'panko', 'panko breadcrumbs'],
+  cornstarch: ['corn starch', 'cornflour'],
+  soy_sauce: ['soya sauce', 'tamari'],
+  ketchup: ['tomato ketchup', 'catsup'],
+  mayonnaise: ['mayo'],
+  hot_sauce: ['sriracha', 'tabasco', 'hot chilli sauce', 'hot chili sauce'],
+  pesto: ['basil pesto'],
+  pickles: ['gherkin'],
+  vinegar: ['rice vinegar', 'cider vinegar', 'apple cider vinegar'],
+  tomato_paste: ['tomato puree'],
+  stock_cube: ['vegetable stock', 'vegetable broth', 'vegetable bouillon'],
+  cumin: ['cumin'],
+  paprika: ['paprika'],
+  oregano: ['oregano', 'mixed herbs', 'italian seasoning'],
+  chilli_flakes: ['chili flakes', 'red pepper flakes', 'crushed red pepper', 'crushed chillies'],
+};
+
+/** Splits text into lowercase words without accents. Digits and punctuation separate words. */
+export function splitWords(text) {
+  return foldText(text).match(/[a-z]+/g) ?? [];
+}
+
+/** Returns the name and aliases of `ingredient` as lowercase phrases. */
+export function getIngredientTerms(ingredient) {
+  return [foldText(ingredient.name), ...(ALIASES[ingredient.id] ?? [])];
+}
