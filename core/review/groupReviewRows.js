@@ -1,0 +1,35 @@
+import { groupByKey } from '../collections/index.js';
+import { getMonth } from '../dates/index.js';
+import { sumAmounts } from '../money/index.js';
+import { getRowFlag } from './draftEdits.js';
+
+const LEFT_OUT_EXCLUSIONS = ['duplicate', 'already_saved', 'cancelled'];
+
+function sortNewestFirst(rows) {
+  return rows
+    .map((row) => ({ row, sortKey: `${row.order.date ?? ''} ${row.order.time ?? ''}` }))
+    .sort((first, second) => Number(first.sortKey < second.sortKey) - Number(first.sortKey > second.sortKey))
+    .map(({ row }) => row);
+}
+
+/**
+ * Splits the rows of a review into those that need the user's attention, those that are left out by
+ * default, and the rest by month. Each group runs newest first; the month of undated rows is null.
+ */
+export function groupReviewRows(rows) {
+  const sortedRows = sortNewestFirst(rows);
+  const isLeftOut = (row) => LEFT_OUT_EXCLUSIONS.includes(row.exclusion);
+  const rowsByMonth = groupByKey(
+    sortedRows.filter((row) => getRowFlag(row) === null),
+    ({ order }) => getMonth(order.date ?? ''),
+  );
+  return {
+    flaggedRows: sortedRows.filter((row) => getRowFlag(row) !== null && !isLeftOut(row)),
+    leftOutRows: sortedRows.filter(isLeftOut),
+    months: [...rowsByMonth].map(([month, monthRows]) => ({
+      month: month || null,
+      rows: monthRows,
+      total: sumAmounts(monthRows.map((row) => row.order.total)),
+    })),
+  };
+}
