@@ -2,8 +2,14 @@
  * Matches package labels against the ingredient table. An English product name ends with what the
  * product is ("tomato ketchup", "chicken soup"), so a term counts only at the end of a name.
  */
+import { foldText } from '../text/index.js';
 import { SELECTABLE_INGREDIENTS } from './ingredients.js';
-import { getIngredientTerms, splitWords } from './ingredientTerms.js';
+import { getIngredientTerms } from './ingredientTerms.js';
+
+/** Splits text into lowercase words without accents. Digits and punctuation separate words. */
+function splitWords(text) {
+  return foldText(text).match(/[a-z]+/g) ?? [];
+}
 
 /** Words that may follow a product name without changing the product: sizes, cuts and grades. */
 const DESCRIPTOR_WORDS = new Set(

@@ -69,11 +69,6 @@ const ALIASES = {
   chilli_flakes: ['chili flakes', 'red pepper flakes', 'crushed red pepper', 'crushed chillies'],
 };
 
-/** Splits text into lowercase words without accents. Digits and punctuation separate words. */
-export function splitWords(text) {
-  return foldText(text).match(/[a-z]+/g) ?? [];
-}
-
 /** Returns the name and aliases of `ingredient` as lowercase phrases. */
 export function getIngredientTerms(ingredient) {
   return [foldText(ingredient.name), ...(ALIASES[ingredient.id] ?? [])];

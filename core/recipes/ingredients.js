@@ -109,7 +109,7 @@ const SEASONING_ROWS = [
   ['fish_sauce', 'Fish sauce', 'fish', 'tbsp', 14, 3, ['fish']],
   ['green_curry_paste', 'Green curry paste', 'jar', 'tbsp', 8, 4, ['fish']],
   ['gochujang', 'Gochujang', 'hot-pepper', 'tbsp', 14, 4.5, ['gluten']],
-  ['stock_cube', 'Vegetable stock cubes', 'pot-of-food', 'piece', 8, 2],
+  ['stock_cube', 'Vegetable stock cubes', 'pot-of-food', 'piece', 8, 2, ['gluten']],
   ['curry_powder', 'Curry powder', 'salt', 'tsp', 24, 3],
   ['garam_masala', 'Garam masala', 'salt', 'tsp', 24, 3.5],
   ['cumin', 'Ground cumin', 'salt', 'tsp', 24, 2.5],
@@ -124,21 +124,20 @@ const STAPLE_ROWS = [
   ['sugar', 'Sugar', 'jar', 'tsp', 220, 2.4],
 ];
 
-function buildAisle(name, rows, { isPerishable = false, isStaple = false } = {}) {
-  const ingredients = rows.map(
-    ([id, ingredientName, illustration, unit, packSize, packUsd, contents = []]) => ({
-      id,
-      name: ingredientName,
-      illustration,
-      unit,
-      packSize,
-      packUsd,
-      contents,
-      isPerishable,
-      isStaple,
-    }),
-  );
-  return { name, ingredients };
+function buildAisle(aisleName, rows, { isPerishable = false, isStaple = false } = {}) {
+  const ingredients = rows.map(([id, name, illustration, unit, packSize, packUsd, contents = []]) => ({
+    id,
+    name,
+    illustration,
+    unit,
+    packSize,
+    packUsd,
+    contents,
+    aisleName,
+    isPerishable,
+    isStaple,
+  }));
+  return { name: aisleName, ingredients };
 }
 
 /** Every kitchen is assumed to have the staples, as well as salt, pepper and water, which have no row. */
