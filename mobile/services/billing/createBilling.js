@@ -1,0 +1,88 @@
+import { Linking, Platform } from 'react-native';
+
+import { BillingError } from './BillingError';
+import { countPeriodDays, INACTIVE_ENTITLEMENT, PRODUCT_IDS } from './plans';
+
+/**
+ * @typedef {{ id: 'yearly' | 'weekly', priceText: string, trialDays: number | null }} Plan
+ * @typedef {{ active: boolean, plan: Plan['id'] | null, expires_at: string | null }} Entitlement
+ *   `expires_at` is null on Android and in the past during a grace period, so only `active` grants access.
+ */
+
+const PLAN_IDS = Object.keys(PRODUCT_IDS);
+
+const loadStoreClient = Platform.select({
+  ios: () => require('./appStoreClient'),
+  android: () => require('./playStoreClient'),
+});
+
+function wrapRejection(code, promise) {
+  return promise.catch((error) => {
+    throw new BillingError(code, error.message, { cause: error });
+  });
+}
+
+function findByPlan(records, planId) {
+  return records.find((record) => record.productId === PRODUCT_IDS[planId]);
+}
+
+/** Sells Doughkeep Plus through the platform's store. Store calls reject with a BillingError. */
+export function createBilling() {
+  const storeClient = loadStoreClient();
+
+  /** @returns {Promise<Plan[]>} */
+  async function getPlans() {
+    const products = await wrapRejection(
+      'store_unavailable',
+      storeClient.getProducts(Object.values(PRODUCT_IDS)),
+    );
+    return PLAN_IDS.map((planId) => {
+      const product = findByPlan(products, planId);
+      if (!product) {
+        throw new BillingError('store_unavailable', `The store has no productId ${PRODUCT_IDS[planId]}`);
+      }
+      const trialDays = product.trialPeriod ? countPeriodDays(product.trialPeriod) : null;
+      return { id: planId, priceText: product.priceText, trialDays };
+    });
+  }
+
+  /** @returns {Promise<Entitlement>} */
+  async function getEntitlement() {
+    const subscriptions = await wrapRejection('store_unavailable', storeClient.getActiveSubscriptions());
+    const planId = PLAN_IDS.find((id) => findByPlan(subscriptions, id));
+    if (!planId) return INACTIVE_ENTITLEMENT;
+    return { active: true, plan: planId, expires_at: findByPlan(subscriptions, planId).expiresAt ?? null };
+  }
+
+  /** @returns {Promise<{ status: 'purchased' | 'pending' | 'cancelled', entitlement: Entitlement }>} */
+  async function purchase(planId) {
+    const status = await wrapRejection('purchase_failed', storeClient.purchaseProduct(PRODUCT_IDS[planId]));
+    const entitlement = await getEntitlement();
+    // A store can accept a purchase before its payment clears.
+    return { status: status === 'purchased' && !entitlement.active ? 'pending' : status, entitlement };
+  }
+
+  async function restore() {
+    await wrapRejection('store_unavailable', storeClient.syncPurchases());
+    return getEntitlement();
+  }
+
+  /** Reports purchases that complete outside `purchase`. The stores send no event for a lapse. */
+  function subscribeToEntitlement(listener) {
+    const subscription = storeClient.addPurchasesListener(async () => {
+      // An unavailable store leaves the listener with its cached entitlement.
+      const entitlement = await getEntitlement().catch(() => null);
+      if (entitlement) listener(entitlement);
+    });
+    return () => subscription.remove();
+  }
+
+  return {
+    getPlans,
+    getEntitlement,
+    purchase,
+    restore,
+    subscribeToEntitlement,
+    openSubscriptionPage: () => Linking.openURL(storeClient.SUBSCRIPTION_PAGE_URL),
+  };
+}
