@@ -1,8 +1,8 @@
+import { groupByKey } from '../collections/index.js';
 import { inferCuisine } from '../cuisines/index.js';
 import { sumAmounts } from '../money/index.js';
 import { orderSchema } from '../orders/index.js';
 import { createCellReader } from './cellReader.js';
-import { groupItems } from './collections.js';
 import { DOUGHKEEP_ORDERS } from './formats.js';
 import { groupRowsByOrder } from './groupRows.js';
 
@@ -90,10 +90,8 @@ function readOrder(rows, { format, fileIndex, reader, restaurantNames, profileCu
 
 /** Infers one cuisine per restaurant, from its name and the items of all its orders. */
 function assignCuisines(entries) {
-  for (const group of groupItems(
-    entries,
-    ({ order, rows }) => order.restaurant || rows[0].restaurantId || order,
-  )) {
+  const groups = groupByKey(entries, ({ order, rows }) => order.restaurant || rows[0].restaurantId || order);
+  for (const group of groups.values()) {
     const itemNames = new Set(group.flatMap(({ rows }) => rows.map((row) => row.item ?? '')));
     const cuisine = inferCuisine(group[0].order.restaurant, [...itemNames]);
     for (const { order } of group) order.cuisine = cuisine;

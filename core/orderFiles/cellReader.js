@@ -1,6 +1,6 @@
+import { memoizeFunction } from '../collections/index.js';
 import { isSupportedCurrency } from '../money/index.js';
 import { findDecimalSeparator, parseAmountCell } from './amountCells.js';
-import { memoizeParser } from './collections.js';
 import { buildFailure } from './failures.js';
 import { parseName, parseStatus, toComparisonKey } from './textCells.js';
 import { createTimestampParser, parseTime } from './timestampCells.js';
@@ -24,10 +24,10 @@ export function createCellReader(table, { currency: profileCurrency, locale, con
   const failures = [];
   const defaultCurrency = findOnlyCurrency(table.rows) ?? profileCurrency;
   const decimalSeparator = findDecimalSeparator(table.rows);
-  const parseTimestampOnce = memoizeParser(createTimestampParser(table, { locale, convertToLocalTime }));
-  const parseCurrencyOnce = memoizeParser(parseCurrency);
-  const parseStatusOnce = memoizeParser(parseStatus);
-  const parseNameOnce = memoizeParser(parseName);
+  const parseTimestampOnce = memoizeFunction(createTimestampParser(table, { locale, convertToLocalTime }));
+  const parseCurrencyOnce = memoizeFunction(parseCurrency);
+  const parseStatusOnce = memoizeFunction(parseStatus);
+  const parseNameOnce = memoizeFunction(parseName);
 
   function reportCell(row, field, code) {
     const details = { code, lineNumber: row.lineNumber, column: table.format.columns[field] };
@@ -47,7 +47,7 @@ export function createCellReader(table, { currency: profileCurrency, locale, con
 
   /** Returns `{amount, isAmbiguous}` for each readable cell. Only a line amount may be negative. */
   function readAmounts(rows, field, currency) {
-    const parseCell = memoizeParser((text) => {
+    const parseCell = memoizeFunction((text) => {
       const value = parseAmountCell(text, currency, decimalSeparator);
       return value?.amount < 0 && field !== 'lineAmount' ? null : value;
     });

@@ -1,4 +1,4 @@
-import { groupItems, memoizeParser } from './collections.js';
+import { groupByKey, memoizeFunction } from '../collections/index.js';
 import { toComparisonKey } from './textCells.js';
 
 const SECONDS_PATTERN = /:\d\d:\d\d/;
@@ -7,7 +7,7 @@ const SECONDS_PATTERN = /:\d\d:\d\d/;
 export function groupRowsByOrder({ format, rows }) {
   if (format.keyFields.length === 0) return rows.map((row) => [row]);
   const extendedKeyFields = [...format.keyFields, ...format.tieBreakFields];
-  const getComparisonKey = memoizeParser(toComparisonKey);
+  const getComparisonKey = memoizeFunction(toComparisonKey);
 
   function getKeyPart(row, field) {
     if (field === 'restaurant' || field === 'status') return getComparisonKey(row[field]);
@@ -15,8 +15,9 @@ export function groupRowsByOrder({ format, rows }) {
     return row[field] || row.orderedAt;
   }
 
-  return groupItems(rows, (row) => {
+  const rowsByKey = groupByKey(rows, (row) => {
     const fields = SECONDS_PATTERN.test(row.orderedAt) ? format.keyFields : extendedKeyFields;
     return fields.map((field) => getKeyPart(row, field)).join('\n');
   });
+  return [...rowsByKey.values()];
 }

@@ -1,6 +1,6 @@
+import { groupByKey } from '../collections/index.js';
 import { extractCsvEntries, isArchive } from './archive.js';
 import { buildOrders } from './buildOrders.js';
-import { deduplicateItems } from './collections.js';
 import { buildFailure, OrderFileError } from './failures.js';
 import { UBER_EATS_RESTAURANT_NAMES } from './formats.js';
 import { readTable } from './readTable.js';
@@ -9,6 +9,11 @@ import { createLocalTimeConverter } from './timestampCells.js';
 
 // An archive also holds files about the account, rides and support requests.
 const UNRELATED_ENTRY_CODES = ['unknown_format', 'empty_file'];
+
+/** Keeps the first item of each key. */
+function deduplicateItems(items, getKey) {
+  return [...groupByKey(items, getKey).values()].map((group) => group[0]);
+}
 
 /** Converts an OrderFileError to the result of a file that has no table. Rethrows any other error. */
 function buildFailedResult(fileName, error) {

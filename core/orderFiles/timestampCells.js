@@ -1,4 +1,4 @@
-import { memoizeParser } from './collections.js';
+import { memoizeFunction } from '../collections/index.js';
 import { createDateParser } from './dateCells.js';
 
 const MINUTE_MS = 60_000;
@@ -85,7 +85,7 @@ function listDateTexts(rows) {
  * @returns {(text: string) => {date: string, time: string|null, isAmbiguous: boolean}|null}
  */
 export function createTimestampParser({ format, rows }, { locale, convertToLocalTime }) {
-  const parseDate = memoizeParser(createDateParser(listDateTexts(rows), locale));
+  const parseDate = memoizeFunction(createDateParser(listDateTexts(rows), locale));
   // An offset in a local column comes from a tool that took its "Z" for UTC; removing it restores the time.
   const convertTime = format.isUtc ? convertToLocalTime : convertToUtcTime;
 
