@@ -6,8 +6,8 @@ const YEAR_FIRST_DATE_PATTERN = /^((?:19|20)\d\d)[-/.年] ?(\d\d?)[-/.月] ?(\d\
 const NUMERIC_DATE_PATTERN = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?((?:19|20)?\d\d)\.?$/;
 const NAMED_MONTH_DATE_PATTERN = /^\D*(\d\d?)\D+((?:19|20)?\d\d)$/;
 const WORD_SEPARATOR_PATTERN = /[\d\s.,/-]+/;
-// No supported service is older, so "05-03-26" does not start with its year.
-const MIN_LEADING_YEAR = 2013;
+// No supported service is older, so "05" is the day in both "05-03-26" and "26-03-05".
+const MIN_SERVICE_YEAR = 2013;
 
 function parseYear(text) {
   return Number(text.length === 2 ? `20${text}` : text);
@@ -19,10 +19,12 @@ function listNumericReadings(text) {
   if (!match) return null;
   const [, first, separator, second, third] = match;
   // Month-first dates are not written with periods, and a leading two-digit year only with hyphens.
-  const canStartWithYear = separator === '-' && parseYear(first) >= MIN_LEADING_YEAR;
+  const canStartWithYear = separator === '-' && parseYear(first) >= MIN_SERVICE_YEAR;
+  const canEndWithYear = !canStartWithYear || third.length === 4 || parseYear(third) >= MIN_SERVICE_YEAR;
+  const canStartWithMonth = canEndWithYear && separator !== '.';
   return {
-    dayFirst: buildDate(parseYear(third), Number(second), Number(first)),
-    monthFirst: separator === '.' ? null : buildDate(parseYear(third), Number(first), Number(second)),
+    dayFirst: canEndWithYear ? buildDate(parseYear(third), Number(second), Number(first)) : null,
+    monthFirst: canStartWithMonth ? buildDate(parseYear(third), Number(first), Number(second)) : null,
     yearFirst: canStartWithYear ? buildDate(parseYear(first), Number(second), Number(third)) : null,
   };
 }
