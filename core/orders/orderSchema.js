@@ -36,3 +36,14 @@ export function buildOrder(fields) {
     ...fields,
   };
 }
+
+/** Returns `order` with each amount passed through `convert`, which must return null for null. */
+export function convertOrderAmounts(order, convert) {
+  return {
+    ...order,
+    food_amount: convert(order.food_amount),
+    fees: convert(order.fees),
+    tips: convert(order.tips),
+    total: convert(order.total),
+  };
+}

@@ -1,0 +1,3 @@
+export function SessionExpiryRedirect() {
+  return null;
+}

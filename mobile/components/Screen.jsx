@@ -1,0 +1,79 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { StatusBar } from 'expo-status-bar';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/constants/theme';
+import { ThemeProvider, useTheme } from '@/context/ThemeContext';
+import { ADD_BUTTON_SIZE } from './AddButton';
+
+/** The page padding and gap, also for the `contentContainerStyle` of a screen's own list. */
+export const SCREEN_CONTENT_STYLE = {
+  flexGrow: 1,
+  gap: SPACING.gap,
+  paddingHorizontal: SPACING.page,
+  paddingTop: 4,
+  paddingBottom: SPACING.page,
+};
+
+/**
+ * A page that keeps clear of the system bars and the keyboard. Its content scrolls between a fixed
+ * `header` and `footer`. A screen with its own list or pager sets `isScrollable` to false.
+ */
+export function Screen({
+  background = 'background',
+  header,
+  footer,
+  overlay,
+  isScrollable = true,
+  refreshControl,
+  children,
+}) {
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isInsideTabs ? 0 : insets.bottom;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: colors[background], paddingTop: insets.top, paddingBottom: bottomInset },
+      ]}
+    >
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {/* Android draws edge to edge and does not resize the window, so both platforms need padding. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={[SCREEN_CONTENT_STYLE, overlay && styles.overlayClearance]}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+        {overlay}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A full-bleed yellow ("brand") or aqua ("accent") page, which uses the light tokens in both schemes. */
+export function BrandScreen({ background = 'brand', ...screenProps }) {
+  return (
+    <ThemeProvider scheme="light">
+      <Screen background={background} {...screenProps} />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overlayClearance: { paddingBottom: ADD_BUTTON_SIZE + 2 * SPACING.page },
+  footer: { gap: 8, paddingHorizontal: SPACING.page, paddingVertical: SPACING.gap },
+});

@@ -1,0 +1,20 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// The illustration package ships only ES modules, so it is transformed along with the preset's packages.
+const [packagePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+function createProject(platform) {
+  // Jest accepts watchPlugins only outside a project.
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    transformIgnorePatterns: [`${packagePattern}(?!@iconify-icons)`, ...otherIgnorePatterns],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    fakeTimers: { enableGlobally: true },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -1,0 +1,12 @@
+import { AppState } from 'react-native';
+
+export function createLifecycle() {
+  return {
+    subscribeToForeground(listener) {
+      const subscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') listener();
+      });
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,87 @@
+/** Loads and saves the persisted fields of every slice, and deletes the photos that no field refers to. */
+import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
+import { SLICES } from '../slices';
+import { createFieldStorage } from './createFieldStorage';
+import { NewerVersionError } from './migrations';
+
+const FIELD_SCHEMAS = Object.assign({}, ...SLICES.map((slice) => slice.schemas));
+
+export const persistedFieldsSchema = z.object(FIELD_SCHEMAS);
+
+export function selectPersistedFields(state) {
+  return Object.fromEntries(Object.keys(FIELD_SCHEMAS).map((field) => [field, state[field]]));
+}
+
+function listPhotoNames(fields) {
+  return SLICES.flatMap((slice) => slice.listPhotoNames?.(fields) ?? []);
+}
+
+export function createPersistence({ set, get, services }) {
+  const fieldStorage = createFieldStorage(services.storage);
+  let hydration = null;
+  let lastSave = Promise.resolve();
+  let savedFields = null;
+
+  async function deleteUnusedPhotos(photoNames) {
+    const usedNames = new Set(listPhotoNames(get()));
+    const unusedNames = photoNames.filter((name) => !usedNames.has(name));
+    // A photo that cannot be deleted now is found again by the next hydration.
+    await services.photos.deletePhotos(unusedNames).catch(console.warn);
+  }
+
+  async function loadState() {
+    try {
+      const fields = await fieldStorage.loadFields();
+      if (fields !== null) {
+        // The loaded objects are kept instead of the parsed copies: saves detect changes by identity.
+        persistedFieldsSchema.parse(fields);
+        savedFields = selectPersistedFields(fields);
+        set(savedFields);
+      }
+    } catch (error) {
+      hydration = null;
+      set({ storageStatus: error instanceof NewerVersionError ? 'newer_version' : 'unreadable' });
+      return false;
+    }
+    await services.photos.listPhotoNames().then(deleteUnusedPhotos, console.warn);
+    set({ storageStatus: 'ready' });
+    return true;
+  }
+
+  async function writeState() {
+    if (get().storageStatus !== 'ready') return false;
+    const fields = selectPersistedFields(get());
+    if (shallow(fields, savedFields) && !get().hasSaveFailed) return true;
+
+    try {
+      await fieldStorage.saveFields(fields);
+    } catch {
+      set({ hasSaveFailed: true });
+      return false;
+    }
+    const previousPhotoNames = listPhotoNames(savedFields ?? fields);
+    savedFields = fields;
+    if (get().hasSaveFailed) set({ hasSaveFailed: false });
+    await deleteUnusedPhotos(previousPhotoNames);
+    return true;
+  }
+
+  return {
+    /** @type {'loading'|'ready'|'unreadable'|'newer_version'} Nothing is written unless it is "ready". */
+    storageStatus: 'loading',
+    hasSaveFailed: false,
+
+    /** Loads the saved state once, and resolves whether it is ready. A later call retries a failure. */
+    hydrateState() {
+      hydration ??= loadState();
+      return hydration;
+    },
+
+    /** Saves the current state after any save in progress, and resolves whether it succeeded. */
+    saveState() {
+      lastSave = lastSave.then(writeState);
+      return lastSave;
+    },
+  };
+}

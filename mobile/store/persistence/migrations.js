@@ -1,0 +1,20 @@
+/**
+ * MIGRATIONS[n] converts the persisted fields of version n + 1 to version n + 2. Append a function here,
+ * with a test, whenever a released field changes shape or a persisted field is added.
+ */
+const MIGRATIONS = [];
+
+/** The version of both the device storage and the backup. */
+export const DATA_VERSION = MIGRATIONS.length + 1;
+
+export class NewerVersionError extends Error {
+  constructor(version) {
+    super(`version must be at most ${DATA_VERSION}, received ${version}`);
+  }
+}
+
+/** Returns `fields`, which were saved at `version`, in the shape of DATA_VERSION. */
+export function migrateFields(fields, version) {
+  if (version > DATA_VERSION) throw new NewerVersionError(version);
+  return MIGRATIONS.slice(version - 1).reduce((migratedFields, migrate) => migrate(migratedFields), fields);
+}

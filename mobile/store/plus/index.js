@@ -1,0 +1,3 @@
+import { entitlementSlice } from './entitlementSlice';
+
+export const PLUS_SLICES = [entitlementSlice];

@@ -1,0 +1,3 @@
+export const SPENDING_SLICES = [
+  { createInitialState: () => ({ estimate: null }), createActions: () => ({ refreshDailySpend() {} }) },
+];
