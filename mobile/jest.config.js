@@ -10,6 +10,7 @@ function createProject(platform) {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+    testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
     transformIgnorePatterns: [`${packagePattern}(?!@iconify-icons)`, ...otherIgnorePatterns],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
