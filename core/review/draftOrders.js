@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { amountSchema, convertAmount, isSupportedCurrency } from '../money/index.js';
-import { orderSchema } from '../orders/index.js';
+import { amountSchema, convertAmount, isSupportedCurrency, MAX_AMOUNT } from '../money/index.js';
+import { convertOrderAmounts, orderSchema } from '../orders/index.js';
 
 /** An order that waits in Review. Its amounts are in the profile currency. */
 export const draftOrderSchema = orderSchema.omit({ import_id: true }).extend({
@@ -35,11 +35,11 @@ function getPaidCurrency(order, profileCurrency) {
   return order.warnings.includes('foreign_currency') ? null : profileCurrency;
 }
 
-/** An amount without a bundled rate, or a negative one, becomes unknown. */
+/** An amount becomes unknown when it has no bundled rate or is outside 0 to MAX_AMOUNT. */
 function toProfileAmount(amount, paidCurrency, profileCurrency) {
-  if (amount === null || amount < 0) return null;
-  if (paidCurrency === profileCurrency) return amount;
-  return isSupportedCurrency(paidCurrency) ? convertAmount(amount, paidCurrency, profileCurrency) : null;
+  if (amount === null || amount < 0 || !isSupportedCurrency(paidCurrency)) return null;
+  const convertedAmount = convertAmount(amount, paidCurrency, profileCurrency);
+  return convertedAmount <= MAX_AMOUNT ? convertedAmount : null;
 }
 
 /** Converts the extracted orders of one image, or of one file selection, to draft orders. */
@@ -81,5 +81,22 @@ export function createManualDraftOrder(id, fields) {
     is_cancelled: false,
     warnings: [],
     decisions: [],
+  };
+}
+
+/**
+ * Restates a draft in a new profile `currency`. A foreign total comes from its printed amount, because
+ * `convertToCurrency` may keep the numbers. Its other amounts keep their share of the total.
+ */
+export function convertDraftAmounts(draft, convertToCurrency, currency) {
+  if (draft.foreign_amount === null) return convertOrderAmounts(draft, convertToCurrency);
+  const { currency: paidCurrency, total: paidTotal } = draft.foreign_amount;
+  const total = toProfileAmount(paidTotal, paidCurrency, currency);
+  const scaleAmount = (amount) =>
+    amount !== null && draft.total ? Math.round((amount / draft.total) * total) : null;
+  return {
+    ...convertOrderAmounts(draft, scaleAmount),
+    total,
+    foreign_amount: paidCurrency === currency ? null : draft.foreign_amount,
   };
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildReview, getRowFlag, groupReviewRows } from '../../review/index.js';
+import { buildReview, convertDraftAmounts, getRowFlag, groupReviewRows } from '../../review/index.js';
 import { createCheckInOrder, createDrafts, createImageDrafts, listExclusions } from './support.js';
 
 test('a failed payment beside its delivered retry gives 1 order of ₹300', () => {
@@ -37,6 +37,20 @@ for (const currency of ['EGP', 'USD', null]) {
     assert.deepEqual([row.exclusion, row.order.total], ['foreign_currency', null]);
   });
 }
+
+test('a foreign total whose conversion exceeds MAX_AMOUNT becomes unknown', () => {
+  assert.equal(createImageDrafts([{ currency: 'USD', total: 10 ** 13 }], 'IDR')[0].total, null);
+});
+
+test('convertDraftAmounts restores the printed total when the profile takes the currency of the order', () => {
+  const [draft] = createDrafts([{ total: 4500, fees: 900, currency: 'AED' }]);
+  const {
+    total,
+    fees,
+    foreign_amount: foreignAmount,
+  } = convertDraftAmounts(draft, (amount) => amount, 'AED');
+  assert.deepEqual([total, fees, foreignAmount], [4500, 900, null]);
+});
 
 test('an order without a currency is in the profile currency', () => {
   assert.equal(buildReview(createDrafts([{ currency: null, total: 15000 }]), []).summary.total, 15000);

@@ -1,7 +1,7 @@
 /** The backend's image routes. Each request carries one photo, because expo/fetch buffers the whole body. */
 export function createReaderApi({ http, photos }) {
   return {
-    fetchReader: () => http.sendRequest('GET', '/reader'),
+    fetchReader: ({ signal }) => http.sendRequest('GET', '/reader', { signal }),
 
     async extractOrders({ photoName, currency, locale, referenceDate, signal }) {
       const formData = new FormData();

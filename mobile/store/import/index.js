@@ -1,1 +1,4 @@
-export const IMPORT_SLICES = [];
+import { imageQueueSlice } from '../imageQueue/imageQueueSlice';
+import { importSlice } from './importSlice';
+
+export const IMPORT_SLICES = [imageQueueSlice, importSlice];

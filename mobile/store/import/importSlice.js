@@ -1,0 +1,89 @@
+/**
+ * The import in progress: its screenshots are requests in the image queue, and its orders are drafts.
+ * Its status, image count and errors are derived from those two lists.
+ */
+import { MAX_ORDER_COUNT } from '@doughkeep/core/orders';
+import {
+  acceptRow,
+  applyReview,
+  buildReview,
+  carryYears,
+  createDraftOrders,
+  createManualDraftOrder,
+  convertDraftAmounts,
+  deleteRow,
+  draftOrderSchema,
+  editRow,
+  shiftImageYear,
+} from '@doughkeep/core/review';
+import { z } from 'zod';
+import { readOrderFiles } from './readOrderFiles';
+
+function clearImport({ imageRequests }) {
+  return { draftOrders: [], imageRequests: imageRequests.filter((request) => request.kind !== 'screenshot') };
+}
+
+function createActions({ set, get, services: { device, ids } }) {
+  function changeDrafts(getNewDrafts, ...changeArguments) {
+    set(({ draftOrders }) => ({ draftOrders: getNewDrafts(draftOrders, ...changeArguments) }));
+  }
+
+  return {
+    /**
+     * Adds the orders of export files, or none when the files alone pass MAX_ORDER_COUNT.
+     *
+     * @returns {Promise<{orderCount: number, isOverLimit: boolean, failures: object[]}>}
+     */
+    async importFiles(pickedFiles) {
+      const { profile, locale } = get();
+      const options = { currency: profile.currency, locale, timeZone: device.getTimeZone() };
+      const { orders, failures } = await readOrderFiles(pickedFiles, options);
+
+      // Check-in orders can take the stored orders, and so their export, past the limit.
+      const importedOrders = orders.filter(
+        (order) => order.status === 'completed' && order.source !== 'checkin',
+      );
+      const isOverLimit = importedOrders.length > MAX_ORDER_COUNT;
+      // "Delete everything" replaces the profile.
+      if (!isOverLimit && get().profile.id === profile.id) {
+        const draftOptions = {
+          documentId: ids.createId(),
+          currency: get().profile.currency,
+          createId: ids.createId,
+        };
+        changeDrafts((drafts) =>
+          carryYears([...drafts, ...createDraftOrders(orders, draftOptions)], get().orders),
+        );
+      }
+      return { orderCount: orders.length, isOverLimit, failures };
+    },
+
+    addDraftOrder(fields) {
+      changeDrafts((drafts) => [...drafts, createManualDraftOrder(ids.createId(), fields)]);
+    },
+
+    acceptReviewRow: (review, row) => changeDrafts(acceptRow, review, row),
+    editReviewRow: (review, row, fields) => changeDrafts(editRow, review, row, fields),
+    deleteReviewRow: (review, row) => changeDrafts(deleteRow, review, row),
+    shiftImageYear: (documentId, yearCount) => changeDrafts(shiftImageYear, documentId, yearCount),
+
+    confirmImport() {
+      const { draftOrders, orders, refreshDailySpend } = get();
+      if (draftOrders.length === 0) return;
+      const newOrders = applyReview(buildReview(draftOrders, orders), orders, ids.createId());
+      set({ ...clearImport(get()), orders: newOrders });
+      refreshDailySpend();
+    },
+
+    discardImport: () => set(clearImport),
+  };
+}
+
+export const importSlice = {
+  schemas: { draftOrders: z.array(draftOrderSchema) },
+  createInitialState: () => ({ draftOrders: [] }),
+  createActions,
+  convertAmounts: ({ draftOrders, profile }, convert) => ({
+    draftOrders: draftOrders.map((draft) => convertDraftAmounts(draft, convert, profile.currency)),
+  }),
+};
