@@ -2,12 +2,12 @@ import { addDaysToDate, NIGHT_END_HOUR, toLocalDate } from '../dates/index.js';
 import { findCheckIn } from './checkInList.js';
 
 /** Only today and yesterday can be answered or amended. */
-export function isEditableDate(date, today) {
-  return date === today || date === addDaysToDate(today, -1);
+export function listEditableDates(today) {
+  return [today, addDaysToDate(today, -1)];
 }
 
 export function canCheckIn(checkIns, date, today) {
-  return isEditableDate(date, today) && findCheckIn(checkIns, date) === null;
+  return listEditableDates(today).includes(date) && findCheckIn(checkIns, date) === null;
 }
 
 /** Returns the date to ask about first: an unanswered yesterday before NIGHT_END_HOUR, otherwise today. */

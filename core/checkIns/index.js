@@ -3,5 +3,5 @@ export * from './checkInDates.js';
 export * from './checkInList.js';
 export * from './checkInSchema.js';
 export * from './milestones.js';
-export * from './reminderDates.js';
+export * from './reminders.js';
 export * from './streak.js';

@@ -2,8 +2,10 @@
  * The money invariant: Σ saved + unallocated amount = Σ credited_amount. The unallocated amount is derived
  * from that equation, so a transition edits check-ins or goals and then calls rebalanceSavings.
  */
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import { sumCreditedAmounts } from '../checkIns/index.js';
-import { addDaysToDate, toInstant, toLocalDate } from '../dates/index.js';
+import { toInstant } from '../dates/index.js';
 import { sumAmounts } from '../money/index.js';
 import { isGoalCompleted, listCompletedGoals, listEditableGoals, listUnfinishedGoals } from './goalList.js';
 
@@ -28,8 +30,8 @@ function allocateAmount(goals, amount, now) {
 // Only the credit of today or yesterday can be withdrawn, so a goal completed earlier holds none of it
 // unless the clock was wrong.
 function listGoalsInWithdrawalOrder(goals, { now, goalLimit }) {
-  const yesterday = addDaysToDate(toLocalDate(now), -1);
-  const isRecent = (goal) => toLocalDate(new Date(goal.completed_at)) >= yesterday;
+  const yesterdayStart = toInstant(startOfDay(addDays(now, -1)));
+  const isRecent = (goal) => goal.completed_at >= yesterdayStart;
   const completedGoals = listCompletedGoals(goals);
   return [
     ...listEditableGoals(goals, goalLimit),

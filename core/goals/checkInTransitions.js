@@ -1,5 +1,5 @@
 /** Transitions of Savings by a check-in. A refused transition returns its `savings` argument. */
-import { canCheckIn, findCheckIn, isEditableDate, upsertCheckIn } from '../checkIns/index.js';
+import { canCheckIn, listEditableDates, upsertCheckIn } from '../checkIns/index.js';
 import { toLocalDate } from '../dates/index.js';
 import { rebalanceSavings } from './allocation.js';
 
@@ -15,18 +15,6 @@ export function recordCleanDay(savings, { date, creditedAmount }, context) {
 
 /** Records a "Yes" for `date`. It amends an earlier "No", whose credit is withdrawn. */
 export function recordOrderDay(savings, { date }, context) {
-  if (!isEditableDate(date, toLocalDate(context.now))) return savings;
+  if (!listEditableDates(toLocalDate(context.now)).includes(date)) return savings;
   return saveCheckIn(savings, { date, ordered: true, credited_amount: 0 }, context);
-}
-
-/**
- * Reverts recordOrderDay by restoring the goals and the check-in of `date` from `previousSavings`.
- * A check-in that a notification action recorded for another date in the meantime is kept.
- */
-export function revertOrderDay(savings, { date, previousSavings }, context) {
-  const checkIns = savings.checkIns.filter((checkIn) => checkIn.date !== date);
-  const restoredSavings = { checkIns, goals: previousSavings.goals };
-  const previousCheckIn = findCheckIn(previousSavings.checkIns, date);
-  if (previousCheckIn === null) return rebalanceSavings(restoredSavings, context);
-  return saveCheckIn(restoredSavings, previousCheckIn, context);
 }

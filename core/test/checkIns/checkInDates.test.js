@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { canCheckIn, getDayStatus, getPromptDate, listReminderDates } from '../../checkIns/index.js';
+import { canCheckIn, getDayStatus, getPromptDate } from '../../checkIns/index.js';
 import { createCleanCheckIn, createOrderCheckIn } from './fixtures.js';
 
 const TODAY = '2027-01-08';
@@ -51,17 +51,3 @@ for (const [date, expectedStatus] of [
     assert.equal(getDayStatus(checkIns, date, TODAY), expectedStatus);
   });
 }
-
-test('listReminderDates covers 30 dates from today before reminderTime', () => {
-  const dates = listReminderDates([], '20:00', new Date('2027-01-08T19:59'));
-  assert.deepEqual([dates.length, dates[0], dates.at(-1)], [30, '2027-01-08', '2027-02-06']);
-});
-
-test('listReminderDates starts tomorrow once reminderTime is reached', () => {
-  assert.equal(listReminderDates([], '20:00', new Date('2027-01-08T20:00'))[0], '2027-01-09');
-});
-
-test('listReminderDates skips an answered date', () => {
-  const dates = listReminderDates([createOrderCheckIn(TODAY)], '20:00', new Date('2027-01-08T12:00'));
-  assert.equal(dates[0], '2027-01-09');
-});

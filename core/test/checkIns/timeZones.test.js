@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { calculateStreak, listReminderDates } from '../../checkIns/index.js';
+import { calculateStreak, listReminders } from '../../checkIns/index.js';
 import { toLocalDate } from '../../dates/index.js';
 import { recordCleanDay } from '../../goals/index.js';
 
@@ -52,8 +52,10 @@ test('the streak is unchanged when a zone change moves today before the latest c
   assert.equal(calculateStreak(checkIns, toLocalDate(new Date('2026-05-08T00:30-04:00'))).clean_days, 2);
 });
 
-test('listReminderDates lists consecutive dates where DST skips midnight', () => {
-  setTimeZone('America/Santiago');
-  const dates = listReminderDates([], '20:00', new Date('2026-09-05T12:00-04:00'));
-  assert.deepEqual(dates.slice(0, 3), ['2026-09-05', '2026-09-06', '2026-09-07']);
+test('listReminders keeps the local time across the start of DST', () => {
+  setTimeZone('Europe/Amsterdam');
+  assert.deepEqual(listReminders([], '20:00', new Date('2026-03-28T12:00+01:00')).slice(0, 2), [
+    { date: '2026-03-28', triggerAt: '2026-03-28T19:00:00.000Z' },
+    { date: '2026-03-29', triggerAt: '2026-03-29T18:00:00.000Z' },
+  ]);
 });

@@ -8,7 +8,6 @@ import {
   moveGoal,
   recordCleanDay,
   recordOrderDay,
-  revertOrderDay,
 } from '../../goals/index.js';
 import {
   createCompletedGoal,
@@ -29,10 +28,6 @@ function answerNo(savings, { date = TODAY, context = SUBSCRIBER_CONTEXT } = {}) 
 
 function answerYes(savings, { date = TODAY, context = SUBSCRIBER_CONTEXT } = {}) {
   return recordOrderDay(savings, { date }, context);
-}
-
-function undoYes(savings, previousSavings) {
-  return revertOrderDay(savings, { date: TODAY, previousSavings }, SUBSCRIBER_CONTEXT);
 }
 
 test('recordCleanDay allocates the credit to the goal in position 1', () => {
@@ -144,20 +139,4 @@ test('an amendment withdraws from the read-only goal that holds its credit, not 
     sofa: 0,
     bike: 0,
   });
-});
-
-test('revertOrderDay restores an unanswered date', () => {
-  const savings = createSavings([createGoal('flight', 46000, 80000)]);
-  assert.deepEqual(undoYes(answerYes(savings), savings), savings);
-});
-
-test('revertOrderDay restores an amended check-in and the goal that it completed', () => {
-  const savings = answerNo(createSavings([createGoal('flight', 79500, 80000)]));
-  assert.deepEqual(undoYes(answerYes(savings), savings), savings);
-});
-
-test('revertOrderDay keeps a credit recorded for another date after the order', () => {
-  const savings = createSavings([createGoal('flight', 46000, 80000)]);
-  const laterSavings = answerNo(answerYes(savings), { date: YESTERDAY });
-  assert.deepEqual(getBalances(undoYes(laterSavings, savings)), { flight: 48000 });
 });
