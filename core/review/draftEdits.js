@@ -1,27 +1,51 @@
 /**
- * The user's changes to a review. Each function takes the drafts, the review that was derived from them
- * and one of its rows, and returns new drafts.
+ * The user's changes to a review. Each exported edit takes the drafts, the review that was derived from
+ * them and the rows to change, and returns new drafts.
  */
 
 /** The duplicates of a row change with it; otherwise they would stop matching it and start to count. */
-function updateWithDuplicates(drafts, review, { order }, updateDraft) {
-  const duplicateRows = review.rows.filter((row) => row.originalId === order.id);
-  const ids = new Set([order.id, ...duplicateRows.map((row) => row.order.id)]);
-  return drafts.map((draft) => (ids.has(draft.id) ? updateDraft(draft) : draft));
+function updateRows(drafts, review, rows, getChanges) {
+  const rowsById = new Map(rows.map((row) => [row.order.id, row]));
+  const originalIds = new Map(review.rows.map((row) => [row.order.id, row.originalId]));
+  return drafts.map((draft) => {
+    const row = rowsById.get(draft.id) ?? rowsById.get(originalIds.get(draft.id));
+    return row ? { ...draft, ...getChanges(draft, row) } : draft;
+  });
 }
 
 function addDecision(draft, decision) {
-  return { ...draft, decisions: [...draft.decisions, decision] };
+  return { decisions: [...draft.decisions, decision] };
 }
 
-function decideRow(drafts, { order }, decision) {
-  return drafts.map((draft) => (draft.id === order.id ? addDecision(draft, decision) : draft));
+/** Returns the most important thing to tell the user about `row`: an exclusion, a warning code or null. */
+export function getRowFlag({ order, exclusion, replacedOrder }) {
+  return exclusion ?? order.warnings[0] ?? (replacedOrder && 'replaces_check_in');
 }
 
-/** Applies the values of the order form, which settles the row's warnings and accepts its conversion. */
+function overruleFlag(draft, row) {
+  switch (getRowFlag(row)) {
+    case 'duplicate':
+    case 'already_saved':
+      return addDecision(draft, 'count_duplicate');
+    case 'replaces_check_in':
+      return addDecision(draft, 'keep_check_in');
+    case 'cancelled':
+      return { is_cancelled: false };
+    case 'foreign_currency':
+      return { foreign_amount: null };
+    default:
+      return { warnings: [] };
+  }
+}
+
+/** Counts each of `rows` as it stands, overruling the flag that getRowFlag returns for it. */
+export function acceptRows(drafts, review, rows) {
+  return updateRows(drafts, review, rows, overruleFlag);
+}
+
+/** Sets `fields` that the user checked, which settles the row's warnings and accepts its conversion. */
 export function editRow(drafts, review, row, fields) {
-  return updateWithDuplicates(drafts, review, row, (draft) => ({
-    ...draft,
+  return updateRows(drafts, review, [row], () => ({
     ...fields,
     foreign_amount: null,
     is_year_inferred: row.order.is_year_inferred && row.order.date === fields.date,
@@ -30,29 +54,5 @@ export function editRow(drafts, review, row, fields) {
 }
 
 export function deleteRow(drafts, review, row) {
-  return updateWithDuplicates(drafts, review, row, (draft) => addDecision(draft, 'delete'));
-}
-
-/** Returns the most important thing to tell the user about `row`: an exclusion, a warning code or null. */
-export function getRowFlag({ order, exclusion, replacedOrder }) {
-  return exclusion ?? order.warnings[0] ?? (replacedOrder && 'replaces_check_in');
-}
-
-/** Counts the row as it stands, overruling the flag that getRowFlag returns for it. */
-export function acceptRow(drafts, review, row) {
-  const applyChanges = (changes) =>
-    updateWithDuplicates(drafts, review, row, (draft) => ({ ...draft, ...changes }));
-  switch (getRowFlag(row)) {
-    case 'duplicate':
-    case 'already_saved':
-      return decideRow(drafts, row, 'count_duplicate');
-    case 'replaces_check_in':
-      return decideRow(drafts, row, 'keep_check_in');
-    case 'cancelled':
-      return applyChanges({ is_cancelled: false });
-    case 'foreign_currency':
-      return applyChanges({ foreign_amount: null });
-    default:
-      return applyChanges({ warnings: [] });
-  }
+  return updateRows(drafts, review, [row], (draft) => addDecision(draft, 'delete'));
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  acceptRow,
+  acceptRows,
   buildReview,
   createManualDraftOrder,
   deleteRow,
@@ -10,6 +10,10 @@ import {
 } from '../../review/index.js';
 import { createCheckInOrder, createDrafts, createStoredOrder, FORM_FIELDS } from './support.js';
 
+function acceptRow(drafts, review, row) {
+  return acceptRows(drafts, review, [row]);
+}
+
 /** Applies `changeRow` to the row at `rowIndex` and returns the new review. */
 function reviewAfterChange(drafts, rowIndex, changeRow, { fields, storedOrders = [] } = {}) {
   const review = buildReview(drafts, storedOrders);
@@ -17,42 +21,51 @@ function reviewAfterChange(drafts, rowIndex, changeRow, { fields, storedOrders =
   return buildReview(changedDrafts, storedOrders);
 }
 
-test('acceptRow counts a duplicate', () => {
+test('acceptRows counts a duplicate', () => {
   assert.equal(reviewAfterChange(createDrafts([{}], [{}]), 1, acceptRow).summary.total, 6690);
 });
 
-test('acceptRow counts a duplicate of a stored order', () => {
+test('acceptRows counts a duplicate of a stored order', () => {
   const storedOrders = [createStoredOrder()];
   assert.equal(reviewAfterChange(createDrafts([{}]), 0, acceptRow, { storedOrders }).summary.total, 3345);
 });
 
-test('acceptRow on a duplicate leaves an equal row of its image counted', () => {
+test('acceptRows on a duplicate leaves an equal row of its image counted', () => {
   assert.equal(reviewAfterChange(createDrafts([{}], [{}, {}]), 1, acceptRow).summary.orderCount, 3);
 });
 
-test('acceptRow counts a cancelled order once when two images show it', () => {
+test('acceptRows counts a cancelled order once when two images show it', () => {
   const drafts = createDrafts([{ status: 'cancelled' }], [{ status: 'cancelled' }]);
   const { summary } = reviewAfterChange(drafts, 0, acceptRow);
   assert.deepEqual([summary.total, summary.cancelledCount], [3345, 0]);
 });
 
-test('acceptRow counts a foreign order at its converted total', () => {
+test('acceptRows counts a foreign order at its converted total', () => {
   const drafts = createDrafts([{ currency: 'AED', total: 4500 }]);
   assert.equal(reviewAfterChange(drafts, 0, acceptRow).summary.total, 1225);
 });
 
-test('acceptRow clears the warnings of a counted row', () => {
+test('acceptRows clears the warnings of a counted row', () => {
   const { rows } = reviewAfterChange(createDrafts([{ warnings: ['sum_mismatch'] }]), 0, acceptRow);
   assert.equal(getRowFlag(rows[0]), null);
 });
 
-test('acceptRow keeps the check-in order that a row would replace', () => {
+test('acceptRows keeps the check-in order that a row would replace', () => {
   const drafts = createDrafts([{}, { restaurant: 'Thai Basil' }]);
   const { rows } = reviewAfterChange(drafts, 0, acceptRow, { storedOrders: [createCheckInOrder()] });
   assert.deepEqual(
     rows.map((row) => row.replacedOrder),
     [null, null],
   );
+});
+
+test('acceptRows settles rows with different flags in one call', () => {
+  const drafts = createDrafts([{ currency: 'AED' }, { date: null }]);
+  const review = buildReview(drafts, []);
+  assert.deepEqual(buildReview(acceptRows(drafts, review, review.rows), []).rows.map(getRowFlag), [
+    null,
+    null,
+  ]);
 });
 
 test('editRow counts a foreign order at the entered total', () => {

@@ -45,41 +45,35 @@ export function startImageSender({ store, services }) {
     failRequests(store.getState().reader === null ? isSendable : (other) => other === request, error.code);
   }
 
-  async function fetchReader(signal) {
-    const reader = await services.readerApi.fetchReader({ signal });
-    if (!signal.aborted) store.setState({ reader });
-  }
-
-  async function sendImage(request, signal) {
-    const { readImage, applyResult } = REQUEST_KINDS[request.kind];
-    const result = await readImage({
-      photoName: request.photo_name,
-      signal,
-      state: store.getState(),
-      services,
-    });
-    if (signal.aborted) return;
+  function storeResult(request, result) {
     if (result.failureCode) return failRequests((other) => other === request, result.failureCode);
     store.setState((state) => ({
-      ...applyResult({ state, services, request, result }),
+      ...REQUEST_KINDS[request.kind].applyResult({ state, services, request, result }),
       imageRequests: state.imageRequests.map((other) =>
         other === request ? { ...other, status: 'done' } : other,
       ),
     }));
   }
 
+  /** Sends the image of `request`, or GET /reader in its place while the provider is unknown. */
   async function startCall(request) {
     const controller = new AbortController();
+    const { signal } = controller;
+    const state = store.getState();
     controllers.set(request, controller);
     try {
-      if (store.getState().reader === null) await fetchReader(controller.signal);
-      else await sendImage(request, controller.signal);
+      const result = await (state.reader === null
+        ? services.readerApi.fetchReader({ signal })
+        : REQUEST_KINDS[request.kind].readImage({ photoName: request.photo_name, signal, state, services }));
+      if (signal.aborted) return;
+      controllers.delete(request);
+      if (state.reader === null) store.setState({ reader: result });
+      else storeResult(request, result);
     } catch (error) {
-      if (!controller.signal.aborted) handleError(request, error);
+      if (signal.aborted) return;
+      controllers.delete(request);
+      handleError(request, error);
     }
-    if (controller.signal.aborted) return;
-    controllers.delete(request);
-    syncCalls();
   }
 
   function syncCalls() {

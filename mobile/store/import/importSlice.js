@@ -4,7 +4,7 @@
  */
 import { MAX_ORDER_COUNT } from '@doughkeep/core/orders';
 import {
-  acceptRow,
+  acceptRows,
   applyReview,
   buildReview,
   carryYears,
@@ -18,10 +18,6 @@ import {
 } from '@doughkeep/core/review';
 import { z } from 'zod';
 import { readOrderFiles } from './readOrderFiles';
-
-function clearImport({ imageRequests }) {
-  return { draftOrders: [], imageRequests: imageRequests.filter((request) => request.kind !== 'screenshot') };
-}
 
 function createActions({ set, get, services: { device, ids } }) {
   function changeDrafts(getNewDrafts, ...changeArguments) {
@@ -62,20 +58,30 @@ function createActions({ set, get, services: { device, ids } }) {
       changeDrafts((drafts) => [...drafts, createManualDraftOrder(ids.createId(), fields)]);
     },
 
-    acceptReviewRow: (review, row) => changeDrafts(acceptRow, review, row),
+    acceptReviewRows: (review, rows) => changeDrafts(acceptRows, review, rows),
     editReviewRow: (review, row, fields) => changeDrafts(editRow, review, row, fields),
     deleteReviewRow: (review, row) => changeDrafts(deleteRow, review, row),
     shiftImageYear: (documentId, yearCount) => changeDrafts(shiftImageYear, documentId, yearCount),
 
+    /** Stores the counted orders. Screenshots that are still queued remain, and become the next import. */
     confirmImport() {
-      const { draftOrders, orders, refreshDailySpend } = get();
-      if (draftOrders.length === 0) return;
-      const newOrders = applyReview(buildReview(draftOrders, orders), orders, ids.createId());
-      set({ ...clearImport(get()), orders: newOrders });
+      const { draftOrders, imageRequests, orders, refreshDailySpend } = get();
+      set({
+        orders: applyReview(buildReview(draftOrders, orders), orders, ids.createId()),
+        draftOrders: [],
+        imageRequests: imageRequests.filter(
+          ({ kind, status }) => kind !== 'screenshot' || status === 'queued',
+        ),
+      });
       refreshDailySpend();
     },
 
-    discardImport: () => set(clearImport),
+    discardImport() {
+      set({
+        draftOrders: [],
+        imageRequests: get().imageRequests.filter(({ kind }) => kind !== 'screenshot'),
+      });
+    },
   };
 }
 
