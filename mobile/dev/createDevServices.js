@@ -4,9 +4,10 @@ import { createServices } from '@/services/createServices';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createAdjustableClock } from './fakes/createAdjustableClock';
 import { createFakeBilling } from './fakes/createFakeBilling';
+import { createObservedWidget } from './fakes/createObservedWidget';
 import { createSwitchableNetwork } from './fakes/createSwitchableNetwork';
 
-/** On a phone only billing is fake. The dev menu can also move the clock and switch the network off. */
+/** On a phone only billing is fake. The clock, network and widget are wrapped for the dev menu. */
 export async function createDevServices({ backendUrl }) {
   const clock = createAdjustableClock(createClock());
   const services =
@@ -19,5 +20,6 @@ export async function createDevServices({ backendUrl }) {
     billing: createFakeBilling({ clock }),
     clock,
     network: createSwitchableNetwork(services.network),
+    widget: createObservedWidget(services.widget),
   };
 }

@@ -8,7 +8,7 @@ import { readLaunchOptions } from './readLaunchOptions';
 import { loadScenario } from './scenarios';
 
 async function launchApp() {
-  const { backendUrl, now, scenarioName } = readLaunchOptions();
+  const { backendUrl, isMenuEnabled, now, scenarioName } = readLaunchOptions();
   const services = await createDevServices({ backendUrl });
   if (now) services.clock.setNow(now);
 
@@ -18,7 +18,7 @@ async function launchApp() {
 
   // For the debugger console and the Chromium tests.
   globalThis.doughkeep = { services, store, navigationRef };
-  return { services, store };
+  return { services, store, isMenuEnabled };
 }
 
 const launch = launchApp();

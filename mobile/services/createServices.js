@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createBackendApis } from './api/createBackendApis';
 import { createAppBlocker } from './appBlocker/createAppBlocker';
 import { createBilling } from './billing/createBilling';
+import { deleteCachedFiles } from './cacheFiles';
 import { createCamera } from './createCamera';
 import { createClock } from './createClock';
 import { createDevice } from './createDevice';
@@ -27,6 +28,7 @@ export function createServices({ backendUrl }) {
     ...createBackendApis({ backendUrl, session, photos }),
     appBlocker: createAppBlocker(),
     billing: createBilling(),
+    cache: { deleteCachedFiles },
     camera: createCamera(),
     clock: createClock(),
     device: createDevice(),

@@ -2,6 +2,7 @@ import { subscribeWithSelector } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createCurrencyActions } from './currencyActions';
+import { createDeletionActions } from './deletionActions';
 import { createPersistence, selectPersistedFields } from './persistence/createPersistence';
 import { createInitialState, SLICES } from './slices';
 
@@ -14,6 +15,7 @@ export function createAppStore(services) {
         createInitialState(services),
         createPersistence(context),
         createCurrencyActions(context),
+        createDeletionActions(context),
         ...SLICES.map((slice) => slice.createActions?.(context)),
       );
     }),

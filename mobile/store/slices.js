@@ -19,6 +19,7 @@ import { SPENDING_SLICES } from './spending';
  * @property {({store, services}) => Function[]} startEffects Runs after hydration; returns unsubscribers.
  * @property {(state) => string[]} listPhotoNames The stored photos that the persisted fields refer to.
  * @property {(state, convert) => Object} convertAmounts The fields after `convert` maps each amount.
+ * @property {(state) => Object} getStateAfterDeletion The fields that "Delete everything" does not reset.
  */
 
 /** @type {Slice[]} */

@@ -29,6 +29,7 @@ export async function createBrowserServices({ backendUrl, clock }) {
   return {
     ...createBackendApis({ backendUrl, session, photos }),
     appBlocker: createFakeAppBlocker({ clock }),
+    cache: { async deleteCachedFiles() {} },
     camera: createFakeCamera(),
     device: { ...createDevice(), openAppSettings: () => showToast('A phone opens its settings here.') },
     documents: createBrowserDocuments(),

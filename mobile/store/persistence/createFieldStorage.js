@@ -11,6 +11,8 @@ import { DATA_VERSION, migrateFields, NewerVersionError } from './migrations';
 const MANIFEST_KEY = 'doughkeep/manifest';
 const ENTRY_KEY_PREFIX = 'doughkeep/entry/';
 const CHUNK_LENGTH = 500;
+// Written before the first entries, to tell an interrupted first save from a lost manifest.
+const NO_DATA_MANIFEST = 'null';
 
 const manifestSchema = z.object({
   version: z.int().positive(),
@@ -34,10 +36,18 @@ export function createFieldStorage(storage) {
   let savedKeysByField = {};
   let savedValuesByKey = new Map();
 
+  async function listEntryKeys() {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(ENTRY_KEY_PREFIX));
+  }
+
   /** Resolves the saved fields at DATA_VERSION, or null on a first launch. Rejects on unreadable data. */
   async function loadFields() {
     const manifestText = await storage.getItem(MANIFEST_KEY);
-    if (manifestText === null) return null;
+    if (manifestText === NO_DATA_MANIFEST) return null;
+    if (manifestText === null) {
+      if ((await listEntryKeys()).length > 0) throw new Error(`Entries exist without ${MANIFEST_KEY}`);
+      return null;
+    }
     const manifestJson = JSON.parse(manifestText);
     // A newer version may also have changed the manifest's shape.
     if (manifestJson.version > DATA_VERSION) throw new NewerVersionError(manifestJson.version);
@@ -84,8 +94,7 @@ export function createFieldStorage(storage) {
 
   /** Removes replaced entries, and those that an interrupted save left behind. */
   async function removeUnlistedEntries() {
-    const keys = await storage.getAllKeys();
-    const unlistedKeys = keys.filter((key) => key.startsWith(ENTRY_KEY_PREFIX) && !savedValuesByKey.has(key));
+    const unlistedKeys = (await listEntryKeys()).filter((key) => !savedValuesByKey.has(key));
     if (unlistedKeys.length > 0) await storage.multiRemove(unlistedKeys);
   }
 
@@ -97,6 +106,7 @@ export function createFieldStorage(storage) {
       .filter(([key]) => !savedValuesByKey.has(key))
       .map(([key, value]) => [key, JSON.stringify(value)]);
 
+    if (savedValuesByKey.size === 0) await storage.setItem(MANIFEST_KEY, NO_DATA_MANIFEST);
     if (changedEntries.length > 0) await storage.multiSet(changedEntries);
     await storage.setItem(
       MANIFEST_KEY,

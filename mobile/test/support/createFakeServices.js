@@ -46,6 +46,7 @@ export function createFakeServices({
     accountApi: createFakeAccountApi({ clock, session }),
     appBlocker: createFakeAppBlocker({ clock }),
     billing: createFakeBilling({ clock }),
+    cache: { deleteCachedFiles: jest.fn() },
     camera: createFakeCamera(),
     clock,
     device: {
