@@ -33,7 +33,7 @@ const MODIFIER_WORDS = new Set(
     cottage scotch easter body shea hand face`),
 );
 
-/** Small print and flavour names mention foods that the package does not hold as such. */
+/** Small print and flavor names mention foods that the package does not hold as such. */
 const ENUMERATION_PATTERN = /\b(ingredients?|contains?|allergens?|with|without|and)\b|[a-z]\s*[,&]\s*[a-z]/i;
 
 const INGREDIENT_IDS_BY_TERM = new Map(

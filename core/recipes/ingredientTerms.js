@@ -14,7 +14,7 @@ const ALIASES = {
   sweet_potato: ['sweet potato'],
   spring_onion: ['spring onion', 'green onion', 'salad onion', 'scallion'],
   avocado: ['avocado'],
-  chilli: ['chilies', 'chili pepper', 'chilli pepper', 'green chilli', 'red chilli', 'jalapeno'],
+  chili: ['chillies', 'chili pepper', 'chilli pepper', 'green chilli', 'red chilli', 'jalapeno'],
   cilantro: ['fresh coriander', 'coriander leaves'],
   lemon: ['lemon'],
   lime: ['lime'],
@@ -66,7 +66,7 @@ const ALIASES = {
   cumin: ['cumin'],
   paprika: ['paprika'],
   oregano: ['oregano', 'mixed herbs', 'italian seasoning'],
-  chilli_flakes: ['chili flakes', 'red pepper flakes', 'crushed red pepper', 'crushed chillies'],
+  chili_flakes: ['chilli flakes', 'red pepper flakes', 'crushed red pepper', 'crushed chillies'],
 };
 
 /** Returns the name and aliases of `ingredient` as lowercase phrases. */

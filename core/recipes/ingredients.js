@@ -21,7 +21,7 @@ const PRODUCE_ROWS = [
   ['sweet_potato', 'Sweet potatoes', 'roasted-sweet-potato', 'piece', 1, 1.1],
   ['spring_onion', 'Spring onions', 'seedling', 'piece', 6, 1.1],
   ['avocado', 'Avocados', 'avocado', 'piece', 1, 1.2],
-  ['chilli', 'Chillies', 'hot-pepper', 'piece', 1, 0.3],
+  ['chili', 'Chilies', 'hot-pepper', 'piece', 1, 0.3],
   ['ginger', 'Ginger', 'herb', 'thumb', 3, 0.7],
   ['cilantro', 'Cilantro', 'herb', 'bunch', 1, 1],
   ['basil', 'Basil', 'herb', 'bunch', 1, 2],
@@ -72,7 +72,7 @@ const FROZEN_ROWS = [
   ['sweetcorn', 'Sweetcorn', 'ear-of-corn', 'g', 500, 1.8],
 ];
 
-const CUPBOARD_ROWS = [
+const PANTRY_ROWS = [
   ['rice', 'Rice', 'cooked-rice', 'g', 1000, 3],
   ['pasta', 'Pasta', 'spaghetti', 'g', 500, 1.5, ['gluten']],
   ['noodles', 'Noodles', 'steaming-bowl', 'g', 300, 2.4, ['gluten', 'egg']],
@@ -115,7 +115,7 @@ const SEASONING_ROWS = [
   ['cumin', 'Ground cumin', 'salt', 'tsp', 24, 2.5],
   ['paprika', 'Smoked paprika', 'salt', 'tsp', 24, 2.8],
   ['oregano', 'Dried oregano', 'herb', 'tsp', 24, 2],
-  ['chilli_flakes', 'Chilli flakes', 'hot-pepper', 'tsp', 24, 2.2],
+  ['chili_flakes', 'Chili flakes', 'hot-pepper', 'tsp', 24, 2.2],
 ];
 
 const STAPLE_ROWS = [
@@ -142,12 +142,12 @@ function buildAisle(aisleName, rows, { isPerishable = false, isStaple = false } 
 
 /** Every kitchen is assumed to have the staples, as well as salt, pepper and water, which have no row. */
 export const AISLES = [
-  buildAisle('Fruit and veg', PRODUCE_ROWS, { isPerishable: true }),
+  buildAisle('Produce', PRODUCE_ROWS, { isPerishable: true }),
   buildAisle('Dairy and chilled', CHILLED_ROWS, { isPerishable: true }),
   buildAisle('Meat and fish', MEAT_AND_FISH_ROWS, { isPerishable: true }),
   buildAisle('Bakery', BAKERY_ROWS, { isPerishable: true }),
   buildAisle('Frozen', FROZEN_ROWS),
-  buildAisle('Cupboard', CUPBOARD_ROWS),
+  buildAisle('Pantry', PANTRY_ROWS),
   buildAisle('Sauces and spices', SEASONING_ROWS),
   buildAisle('You probably have', STAPLE_ROWS, { isStaple: true }),
 ];

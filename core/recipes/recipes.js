@@ -27,7 +27,7 @@ import { VEGETABLE_MEALS } from './quickMeals/vegetables.js';
  * @property {string} [leftoverTip] Fakeaways only.
  */
 
-/** Takes one item from each group in turn, so that neighbouring recipes differ in kind. */
+/** Takes one item from each group in turn, so that neighboring recipes differ in kind. */
 function interleaveGroups(groups) {
   const roundCount = Math.max(...groups.map((group) => group.length));
   const rounds = Array.from({ length: roundCount }, (_, index) => groups.map((group) => group[index]));

@@ -51,9 +51,9 @@ export const BREAD_MEALS = [
     ingredients: { pita: 2, tomato_paste: 2, cheese: 70 },
     optionalIngredients: { oregano: 0.5, bell_pepper: 0.5 },
     steps: [
-      'Turn the grill (broiler) to high. Toast the pitas on a tray for 1 minute a side.',
+      'Turn the broiler (grill) to high. Toast the pitas on a tray for 1 minute a side.',
       'Loosen the tomato paste with 2 tbsp of water, the oregano and a pinch of salt. Spread it on.',
-      'Add the grated cheese and thin slices of pepper. Grill for 3 to 4 minutes, watching closely.',
+      'Add the grated cheese and thin slices of pepper. Broil for 3 to 4 minutes, watching closely.',
     ],
   },
   {
@@ -63,12 +63,12 @@ export const BREAD_MEALS = [
     minutes: 8,
     portions: 1,
     ingredients: { avocado: 1, bread: 2, egg: 2, oil: 1 },
-    optionalIngredients: { lime: 0.5, chilli_flakes: 0.25 },
+    optionalIngredients: { lime: 0.5, chili_flakes: 0.25 },
     steps: [
-      'Toast the bread. Halve the avocado and lift out the stone with a spoon, not a knife.',
+      'Toast the bread. Halve the avocado and lift out the pit with a spoon, not a knife.',
       'Mash the flesh with lime juice and salt, and spread it on the toast.',
       'Fry the eggs in the oil over medium heat, covered, for 3 to 4 minutes, until set.',
-      'Slide them on top and sprinkle with chilli flakes.',
+      'Slide them on top and sprinkle with chili flakes.',
     ],
   },
   {
@@ -122,9 +122,9 @@ export const BREAD_MEALS = [
     ingredients: { tomato: 1, mozzarella: 100, bread: 2, oil: 1 },
     optionalIngredients: { garlic: 1, basil: 0.25 },
     steps: [
-      'Turn the grill (broiler) to high. Toast the bread and rub it with the cut garlic clove.',
+      'Turn the broiler (grill) to high. Toast the bread and rub it with the cut garlic clove.',
       'Layer it with slices of tomato and mozzarella. Add the oil, salt and pepper.',
-      'Grill for 3 minutes, watching closely, until bubbling. Tear the basil over.',
+      'Broil for 3 minutes, watching closely, until bubbling. Tear the basil over.',
     ],
   },
 ];

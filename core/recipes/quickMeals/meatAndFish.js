@@ -81,10 +81,10 @@ export const MEAT_AND_FISH_MEALS = [
     minutes: 10,
     portions: 1,
     ingredients: { shrimp: 175, garlic: 2, bread: 2, butter: 2 },
-    optionalIngredients: { lemon: 0.5, chilli_flakes: 0.25 },
+    optionalIngredients: { lemon: 0.5, chili_flakes: 0.25 },
     steps: [
       'Chop the garlic. Thaw frozen shrimp under cold running water, then pat them dry.',
-      'Melt the butter over medium heat, and add the garlic, chilli flakes, shrimp and a pinch of salt.',
+      'Melt the butter over medium heat, and add the garlic, chili flakes, shrimp and a pinch of salt.',
       'Fry for 2 minutes a side, until the shrimp are opaque and 63°C (145°F) inside.',
       'Squeeze the lemon over, and tip it all onto toast.',
     ],

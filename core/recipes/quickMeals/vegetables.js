@@ -79,9 +79,9 @@ export const VEGETABLE_MEALS = [
     minutes: 15,
     portions: 2,
     ingredients: { paneer: 200, tomato: 2, onion: 1, oil: 2 },
-    optionalIngredients: { garam_masala: 1, chilli: 1, bread: 4 },
+    optionalIngredients: { garam_masala: 1, chili: 1, bread: 4 },
     steps: [
-      'Chop the onion and chilli, and fry them in the oil over medium-high heat for 4 minutes.',
+      'Chop the onion and chili, and fry them in the oil over medium-high heat for 4 minutes.',
       'Add the chopped tomatoes, garam masala and ½ tsp of salt. Cook for 4 minutes, until soft.',
       'Crumble in the paneer and stir for 2 minutes. Pile it on toast.',
     ],

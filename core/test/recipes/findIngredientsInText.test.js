@@ -8,7 +8,7 @@ const MATCHING_CASES = [
   [['Mature Cheddar Cheese 350g'], ['cheese']],
   [['Chicken breast fillets'], ['chicken']],
   [['Courgettes'], ['zucchini']],
-  [['Jalapeños'], ['chilli']],
+  [['Jalapeños'], ['chili']],
   [['Crunchy peanut butter'], ['peanut_butter']],
   [['Coconut milk'], ['coconut_milk']],
   [['Cream cheese'], ['cream_cheese']],

@@ -10,7 +10,7 @@ const SEARCH_CASES = [
   ['brocc', ['broccoli']],
   [' Courgettes ', ['zucchini']],
   ['prawns', ['shrimp']],
-  ['jalapeño', ['chilli']],
+  ['jalapeño', ['chili']],
   ['sugar', []],
   ['dragon fruit', []],
   ['卵', []],

@@ -10,7 +10,7 @@ test('buildShoppingList groups the items by aisle with the staples last', () => 
   const aisleNames = buildShoppingList(getRecipe('potato_omelette'), 'en-GB').map(
     ({ aisleName }) => aisleName,
   );
-  assert.deepEqual(aisleNames, ['Fruit and veg', 'Dairy and chilled', 'You probably have']);
+  assert.deepEqual(aisleNames, ['Produce', 'Dairy and chilled', 'You probably have']);
 });
 
 const QUANTITY_CASES = [

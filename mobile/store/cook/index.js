@@ -1,1 +1,4 @@
-export const COOK_SLICES = [];
+import { fridgeSlice } from './fridgeSlice';
+import { recipesSlice } from './recipesSlice';
+
+export const COOK_SLICES = [recipesSlice, fridgeSlice];

@@ -1,6 +1,47 @@
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { FOOD_ILLUSTRATIONS } from '@/constants/foodIllustrations';
+import { useWeeklyFakeaways } from '@/hooks/useRecipeSuggestions';
+import { FakeawayCosts } from './FakeawayCosts';
+import { FridgeCard } from './FridgeCard';
+import { HungryCard } from './HungryCard';
+import { RecipeSummary } from './RecipeSummary';
+import { VegetarianChip } from './VegetarianChip';
 
-export function CookScreen() {
-  return <Screen header={<TabHeader title="Cook" />} />;
+export function CookScreen({ navigation }) {
+  const { currentFakeaway, previousFakeaway } = useWeeklyFakeaways();
+
+  function openRecipe(recipe) {
+    navigation.navigate('Recipe', { recipeId: recipe.id });
+  }
+
+  const header = (
+    <TabHeader title="Cook">
+      <VegetarianChip />
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <Card background="tintOrange">
+        <Badge label="Fakeaway of the week" />
+        <RecipeSummary recipe={currentFakeaway} />
+        <FakeawayCosts recipe={currentFakeaway} />
+        <Button label="See the recipe" onPress={() => openRecipe(currentFakeaway)} />
+      </Card>
+      <FridgeCard />
+      <HungryCard />
+      <RowCard
+        background="tintPurple"
+        illustration={FOOD_ILLUSTRATIONS[previousFakeaway.illustration]}
+        title="Last week’s fakeaway"
+        subtitle={previousFakeaway.title}
+        onPress={() => openRecipe(previousFakeaway)}
+      />
+    </Screen>
+  );
 }
