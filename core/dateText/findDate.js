@@ -23,7 +23,7 @@ const MONTH = `(?<monthName>${buildWordPattern('months')})`;
 const DAY = `(?<day>\\d{1,2})${buildWordPattern('daySuffixes')}?`;
 const NUMBER_START = '(?<!\\d[.,:/]?)';
 const NUMBER_END = '(?!\\d|:\\d|\\.\\d\\d(?!:))';
-const YEAR = `(?:[-., /']{0,3}(?<year>20\\d\\d|(?<=[a-z]-|')\\d\\d|(?<=[a-z] )\\d\\d(?=,|$))${NUMBER_END})?`;
+const YEAR = `(?:[-., /']{0,3}(?<year>20\\d\\d|(?<=[a-z]-|')\\d\\d|(?<=[a-z] )\\d\\d(?=,|$| \\d\\d?:))${NUMBER_END})?`;
 
 /** Each form is `[pattern, constant parts]`. The first form that gives a possible date wins. */
 const DATE_FORMS = [

@@ -1,0 +1,29 @@
+import { classifyLabel } from '../text/classifyLabel.js';
+
+/** How likely an amount in a list is to be the order's total, by the text beside it. */
+export const RANKS = { refund: 1, besideItem: 2, plain: 3, labelled: 4 };
+
+/** Returns a value of RANKS, or null for an amount that is never the total. */
+function rankAmount(phrase, previousPhrase) {
+  const hasOwnLabel = /\p{L}{2}/u.test(phrase.label);
+  const labelPhrase = hasOwnLabel ? phrase : previousPhrase;
+  if (!labelPhrase || labelPhrase.isNamePart) return RANKS.plain;
+
+  const kind = classifyLabel(labelPhrase);
+  if (kind === 'total') return RANKS.labelled;
+  if (kind === 'refund') return hasOwnLabel ? RANKS.refund : RANKS.plain;
+  // A phrase before a bullet is another field, not a label: "Delivery · $23.10".
+  if (kind === 'paymentMethod' || (!hasOwnLabel && labelPhrase.left === phrase.left)) return RANKS.plain;
+  const isFreeText = labelPhrase.freeWordCount > 0;
+  if (kind !== null && (hasOwnLabel || !isFreeText)) return null;
+  return isFreeText ? RANKS.besideItem : RANKS.plain;
+}
+
+/** Returns `{price, phrase, rank}` for each amount in `line` that could be an order's total. */
+export function findTotalCandidates({ phrases }) {
+  return phrases.flatMap((phrase, index) =>
+    phrase.prices
+      .map((price) => ({ price, phrase, rank: rankAmount(phrase, phrases[index - 1]) }))
+      .filter(({ rank }) => rank !== null),
+  );
+}

@@ -1,0 +1,75 @@
+import { readBill } from '../receipt/readBill.js';
+import { listPhrases } from '../text/buildLines.js';
+import { hasClearDay } from '../text/readPhrases.js';
+import { isOnlyTerm } from '../vocabulary/index.js';
+import { findHeadings } from './findHeadings.js';
+import { findRowWarnings } from './findRowWarnings.js';
+import { RANKS } from './findTotalCandidates.js';
+import { markNames } from './markNames.js';
+import { readRow } from './readRow.js';
+import { splitRows } from './splitRows.js';
+
+/** Drops what stands above a heading such as "Past orders", unless an order is among it. */
+function removeIntroduction(lines) {
+  const firstDayIndex = lines.findIndex(({ phrases }) => phrases.some(hasClearDay));
+  const headingIndex = lines.findLastIndex(
+    ({ phrases }, index) => index < firstDayIndex && isOnlyTerm(phrases[0].text, 'historyHeading'),
+  );
+  return lines.slice(headingIndex + 1);
+}
+
+function readRows(lines) {
+  const headings = findHeadings(lines);
+  const headingLines = Object.values(headings).flat();
+  const orderLines = lines.filter((line) => !headingLines.includes(line));
+  return splitRows(orderLines).map((rowLines) => readRow(rowLines, headings));
+}
+
+/** Where rows list item prices beside a better total, a row with only item prices has lost its total. */
+function discardItemPrices(rows) {
+  const hasItemPrices = rows.some(
+    ({ total, otherAmounts }) =>
+      total?.rank > RANKS.besideItem && otherAmounts.some(({ rank }) => rank === RANKS.besideItem),
+  );
+  return rows.map((row) =>
+    hasItemPrices && row.total?.rank === RANKS.besideItem ? { ...row, total: undefined } : row,
+  );
+}
+
+/** One field alone is a banner, or a remnant of an order that another screenshot shows whole. */
+function isOrder({ namePhrase, datePhrase, total, status, isRide }) {
+  const isIdentified = total ? namePhrase || datePhrase || status : namePhrase && datePhrase;
+  return Boolean(isIdentified) && !isRide;
+}
+
+/** A card's charges count only when they add up to its total. */
+function readCharges({ lines, total }) {
+  const bill = total?.rank === RANKS.labelled ? readBill(lines) : null;
+  const { foodAmount = null, fees = null, tips = null } = bill?.warnings.length === 0 ? bill : {};
+  return { foodAmount, fees, tips };
+}
+
+function buildDraft(row, rows) {
+  const printedDate = row.datePhrase?.printedDate;
+  const itemPhrases = listPhrases(row.lines).filter(
+    (phrase) => phrase.freeWordCount > 0 && !phrase.isNamePart,
+  );
+  return {
+    restaurant: row.namePhrase?.name ?? null,
+    itemNames: itemPhrases.map(({ label }) => label),
+    printedDate: printedDate ? { ...printedDate, year: printedDate.year ?? row.headingYear ?? null } : null,
+    time: row.time ?? null,
+    currency: row.total?.price.currency ?? null,
+    total: row.total ? Math.abs(row.total.price.amount) : null,
+    ...readCharges(row),
+    isCancelled: row.status === 'cancelled',
+    warnings: findRowWarnings(row, rows),
+  };
+}
+
+/** @returns {import('../buildOrders.js').Draft[]} */
+export function parseList(lines, imageWidth) {
+  const namedLines = markNames(removeIntroduction(lines), imageWidth);
+  const rows = discardItemPrices(readRows(namedLines)).filter(isOrder);
+  return rows.map((row) => buildDraft(row, rows));
+}

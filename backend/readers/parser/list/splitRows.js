@@ -1,0 +1,78 @@
+/**
+ * Splits a list into one row of lines per order, whatever the order of its fields: neighboring lines are
+ * merged, smallest gap first, unless the result would hold a field twice.
+ */
+import { calculateMedian, getGap } from '../geometry.js';
+import { hasClearDay } from '../text/readPhrases.js';
+import { hasTerm } from '../vocabulary/index.js';
+import { findTotalCandidates, RANKS } from './findTotalCandidates.js';
+import { hasName } from './markNames.js';
+
+// Most rows start with the name and end with a button, so those gaps count as wider than they are.
+const BOUNDARY_BIAS = 1.3;
+
+// As fractions of the usual gap between rows.
+const MAX_TIGHT_GAP = 0.4;
+const MIN_WIDE_GAP = 0.9;
+
+function listFields(line) {
+  const ranks = findTotalCandidates(line).map(({ rank }) => rank);
+  const fields = {
+    name: hasName(line),
+    day: line.phrases.some(hasClearDay),
+    status: line.phrases.some(({ status, prices }) => status && prices.length === 0),
+    itemCount: line.phrases.some(({ isItemCount }) => isItemCount),
+    plainTotal: ranks.includes(RANKS.plain),
+    labelledTotal: ranks.includes(RANKS.labelled),
+  };
+  return Object.keys(fields).filter((field) => fields[field]);
+}
+
+function measureBiasedGap(upper, lower) {
+  const endsWithButton = upper.phrases.every(
+    ({ label, freeWordCount }) => freeWordCount === 0 && hasTerm(label, 'action'),
+  );
+  return getGap(upper, lower) * (endsWithButton ? BOUNDARY_BIAS : 1) * (hasName(lower) ? BOUNDARY_BIAS : 1);
+}
+
+/** Between two occurrences of a field lies one row boundary, most likely at the widest gap. */
+function estimateRowGap(fieldsByLine, gaps) {
+  const widestGaps = [];
+  const lastIndexes = new Map();
+  fieldsByLine.forEach((fields, index) => {
+    for (const field of fields) {
+      if (lastIndexes.has(field)) widestGaps.push(Math.max(...gaps.slice(lastIndexes.get(field), index)));
+      lastIndexes.set(field, index);
+    }
+  });
+  // One repeated field is no evidence of a second order.
+  return widestGaps.length > 1 ? calculateMedian(widestGaps) : Infinity;
+}
+
+function canMerge(upperFields, lowerFields, relativeGap) {
+  const sharedFieldCount = new Set(upperFields.filter((field) => lowerFields.includes(field))).size;
+  // Tight lines may repeat one field: the dates of ordering and of delivery, or an old and a new price.
+  if (relativeGap <= MAX_TIGHT_GAP) return sharedFieldCount <= 1;
+  if (relativeGap < MIN_WIDE_GAP) return sharedFieldCount === 0;
+  // A wide gap parts a row from a banner or a cut-off row, unless it lies between a name and its details.
+  return sharedFieldCount === 0 && upperFields.includes('name') && lowerFields.length > 0;
+}
+
+/** @returns {import('../text/buildLines.js').Line[][]} */
+export function splitRows(lines) {
+  const fieldsByLine = lines.map(listFields);
+  const gaps = lines.slice(1).map((line, index) => measureBiasedGap(lines[index], line));
+  const rowGap = estimateRowGap(fieldsByLine, gaps);
+  const rows = lines.map((line, index) => ({ lines: [line], fields: fieldsByLine[index] }));
+
+  for (const gapIndex of [...gaps.keys()].sort((first, second) => gaps[first] - gaps[second])) {
+    const rowIndex = rows.findIndex((row) => row.lines.at(-1) === lines[gapIndex]);
+    const [upper, lower] = rows.slice(rowIndex, rowIndex + 2);
+    if (!canMerge(upper.fields, lower.fields, gaps[gapIndex] / rowGap)) continue;
+    rows.splice(rowIndex, 2, {
+      lines: [...upper.lines, ...lower.lines],
+      fields: [...upper.fields, ...lower.fields],
+    });
+  }
+  return rows.map((row) => row.lines);
+}

@@ -1,0 +1,95 @@
+import { CURRENCIES, sumAmounts } from '@doughkeep/core/money';
+import { findReadingWarnings } from '../text/findReadingWarnings.js';
+import { hasTerm } from '../vocabulary/index.js';
+import { readEntries } from './readEntries.js';
+import { splitBill } from './splitBill.js';
+
+// In minor units. Each line of a bill is rounded by itself.
+const SUM_TOLERANCE = 1;
+// Where a dollar buys more units than this, a total may be rounded to whole units without a line for it.
+const MIN_ROUNDED_UNITS_PER_USD = 20;
+
+function getSignedAmount({ kind, amount }) {
+  return kind === 'discount' ? -Math.abs(amount) : amount;
+}
+
+function sumKind(charges, kind) {
+  const amounts = charges
+    .filter((charge) => charge.kind === kind && charge.amount >= 0)
+    .map(({ amount }) => amount);
+  return amounts.length > 0 ? sumAmounts(amounts) : null;
+}
+
+function getTolerance({ amount, prices }) {
+  const { exponent = 0, unitsPerUsd = 0 } = CURRENCIES[prices.at(-1)?.currency] ?? {};
+  const isRounded = unitsPerUsd > MIN_ROUNDED_UNITS_PER_USD && amount % 10 ** exponent === 0;
+  return isRounded ? Math.max(SUM_TOLERANCE, 10 ** exponent - 1) : SUM_TOLERANCE;
+}
+
+/** A tax line may be included in the prices above it, so the sum may match with or without it. */
+function matchesSum({ total, charges }, foodAmount) {
+  const sum = foodAmount + sumAmounts(charges.map(getSignedAmount));
+  const sums = [sum, sum - (sumKind(charges, 'tax') ?? 0)];
+  return sums.some((amount) => Math.abs(amount - total.amount) <= getTolerance(total));
+}
+
+/** Tests for an unknown charge, or for one that starts with tax and goes on to fees. */
+function isAmbiguousFee({ kind, amount, labelPhrase: { label } }) {
+  if (amount <= 0) return false;
+  const parts = label.split(/&|\+|,| and /i);
+  return (
+    kind === null || (kind === 'fee' && parts.some((part) => hasTerm(part, 'tax') && !hasTerm(part, 'fee')))
+  );
+}
+
+/** Tests for a refund, or for a tip or a credit below the total, which may change what was charged. */
+function hasLateAdjustment(entries, { total, charges }) {
+  const laterEntries = entries.slice(entries.indexOf(charges.at(-1) ?? total) + 1);
+  return laterEntries.some(
+    ({ kind, amount, labelPhrase }) =>
+      amount !== 0 &&
+      Math.abs(amount) !== total.amount &&
+      (kind === 'refund' || (['tip', 'discount', 'total'].includes(kind) && labelPhrase.freeWordCount === 0)),
+  );
+}
+
+function findTotalWarnings(entries, reading, foodAmount) {
+  const { total, charges } = reading;
+  const warnings = hasLateAdjustment(entries, reading) ? ['ambiguous_total'] : [];
+  // A matching sum confirms every digit, however poorly it was recognized.
+  if (foodAmount !== null && matchesSum(reading, foodAmount)) return warnings;
+  if (foodAmount !== null) warnings.push('sum_mismatch');
+  else if (charges.length > 0) warnings.push('cut_off');
+  return [...warnings, ...findReadingWarnings([total.valuePhrase])];
+}
+
+/**
+ * Reads the amounts of one order, and checks its total against the sum of its lines. When the total is
+ * off screen, that sum stands in for it with a warning.
+ */
+export function readBill(lines) {
+  const entries = readEntries(lines);
+  const { items, subtotal, charges: allCharges, totals } = splitBill(entries);
+  const foodAmount =
+    subtotal?.amount ?? (items.length > 0 ? sumAmounts(items.map(({ amount }) => amount)) : null);
+  const reading =
+    totals.findLast((candidate) => matchesSum(candidate, foodAmount)) ??
+    totals.findLast(({ total }) => total.labelPhrase) ??
+    totals[0];
+  const charges = reading?.charges ?? allCharges;
+  const lineSum = subtotal ? subtotal.amount + sumAmounts(charges.map(getSignedAmount)) : null;
+  const prices = [...entries, reading?.total].flatMap((entry) => entry?.prices ?? []);
+
+  const warnings = reading ? findTotalWarnings(entries, reading, foodAmount) : [];
+  if (!reading && subtotal) warnings.push('ambiguous_total');
+  if (charges.some(isAmbiguousFee)) warnings.push('ambiguous_fees');
+  return {
+    itemNames: items.map(({ labelPhrase }) => labelPhrase.label),
+    currency: prices.findLast(({ hasMarker }) => hasMarker)?.currency ?? null,
+    total: reading ? Math.abs(reading.total.amount) : lineSum,
+    foodAmount,
+    fees: sumKind(charges, 'fee'),
+    tips: sumKind(charges, 'tip'),
+    warnings,
+  };
+}

@@ -1,0 +1,61 @@
+import { findBest, getHeight, getMiddle } from '../geometry.js';
+import { classifyLabel } from '../text/classifyLabel.js';
+import { hasPrice } from '../text/readPhrases.js';
+import { findTerm, isOnlyTerm } from '../vocabulary/index.js';
+
+/**
+ * One line of a bill.
+ *
+ * @typedef {object} Entry
+ * @property {string|null} kind A result of classifyLabel.
+ * @property {object} [labelPhrase]
+ * @property {object} valuePhrase
+ * @property {object[]} prices Every price on the line.
+ * @property {number} amount The last of `prices`, since an old price stands to its left; 0 when waived.
+ */
+
+// In text heights, between the middles of an amount and a label on the line above or below.
+const MAX_LABEL_DISTANCE = 2.4;
+
+function isLabel({ label }) {
+  return /\p{L}{2}/u.test(label) && !isOnlyTerm(label, 'free');
+}
+
+function isWaived({ phrases }) {
+  const { label } = phrases.at(-1);
+  return (
+    findTerm(label, 'free')?.end === label.length && phrases.some((phrase) => classifyLabel(phrase) === 'fee')
+  );
+}
+
+function hasValue(line) {
+  return line.phrases.some(hasPrice) || isWaived(line);
+}
+
+/** Finds the label of an amount that has none beside it: a wrapped label, or one printed above. */
+function findNearbyLabel(valuePhrase, neighborLines) {
+  const measureDistance = (phrase) => Math.abs(getMiddle(phrase) - getMiddle(valuePhrase));
+  const labels = neighborLines
+    .filter((line) => line && !hasValue(line))
+    .flatMap(({ phrases }) => phrases)
+    .filter((phrase) => phrase.top < valuePhrase.bottom && classifyLabel(phrase) !== null)
+    .filter((phrase) => measureDistance(phrase) <= MAX_LABEL_DISTANCE * getHeight(valuePhrase));
+  return findBest(labels, (phrase) => -measureDistance(phrase));
+}
+
+function readEntry(line, neighborLines) {
+  const prices = isWaived(line) ? [] : line.phrases.flatMap((phrase) => phrase.prices);
+  const valuePhrase = prices.length > 0 ? line.phrases.findLast(hasPrice) : line.phrases.at(-1);
+  const labels = line.phrases.slice(0, line.phrases.indexOf(valuePhrase) + 1).filter(isLabel);
+  const labelPhrase =
+    labels.findLast(classifyLabel) ?? labels[0] ?? findNearbyLabel(valuePhrase, neighborLines);
+  const kind = labelPhrase ? classifyLabel(labelPhrase) : null;
+  return { kind, labelPhrase, valuePhrase, prices, amount: prices.at(-1)?.amount ?? 0 };
+}
+
+/** @returns {Entry[]} One entry for each line that has an amount. */
+export function readEntries(lines) {
+  return lines.flatMap((line, index) =>
+    hasValue(line) ? [readEntry(line, [lines[index - 1], lines[index + 1]])] : [],
+  );
+}

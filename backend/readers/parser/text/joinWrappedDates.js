@@ -1,0 +1,28 @@
+import { findDate, findTime } from '@doughkeep/core/dateText';
+import { isDirectlyBelow, isSameStyle } from '../geometry.js';
+
+/** Returns how many characters at the start of `lower` finish a date or time that begins in `upper`. */
+function measureOverflow(upper, lower) {
+  const joinedText = `${upper.text} ${lower.text}`;
+  const overflows = [findDate, findTime].map((findValue) => {
+    const match = findValue(lower.text) ? null : findValue(joinedText);
+    // A calendar tile prints its month and its day in different styles, and nothing else.
+    if (!match || !(isSameStyle(upper, lower) || match.text === joinedText)) return 0;
+    return joinedText.indexOf(match.text) + match.text.length - upper.text.length - 1;
+  });
+  return Math.max(0, ...overflows);
+}
+
+/** Moves the end of a date or time that wrapped, such as the "PM" of "8:37 PM", up to its beginning. */
+export function joinWrappedDates(textBoxes) {
+  const joinedBoxes = textBoxes.map((textBox) => ({ ...textBox }));
+  for (const upper of joinedBoxes) {
+    const lower = joinedBoxes.find((textBox) => isDirectlyBelow(upper, textBox));
+    const overflow = lower ? measureOverflow(upper, lower) : 0;
+    if (overflow === 0) continue;
+    upper.text = `${upper.text} ${lower.text.slice(0, overflow)}`;
+    upper.isCutOff ||= lower.isCutOff;
+    lower.text = lower.text.slice(overflow).trim();
+  }
+  return joinedBoxes.filter(({ text }) => text !== '');
+}

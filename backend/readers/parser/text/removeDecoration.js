@@ -1,0 +1,56 @@
+import { getHeight, getMiddle, isAligned } from '../geometry.js';
+import { groupIntoLines, listPhrases } from './buildLines.js';
+import { hasPrice, isPossibleName } from './readPhrases.js';
+
+// As fractions of the image width, which a scrolling capture leaves unchanged.
+const STATUS_BAR_HEIGHT = 0.09;
+const TAB_BAR_HEIGHT = 0.25;
+const MAX_THUMBNAIL_RIGHT = 0.28;
+const MAX_TEXT_COLUMN_LEFT = 0.38;
+
+const MIN_TAB_COUNT = 3;
+// In text heights.
+const MAX_THUMBNAIL_REACH = 3.5;
+
+function isStatusBar({ top, phrases }, { width }) {
+  const hasOrderField = phrases.some(({ printedDate, prices }) => printedDate || prices[0]?.hasMarker);
+  return top < width * STATUS_BAR_HEIGHT && phrases.some(({ time }) => time !== null) && !hasOrderField;
+}
+
+function isTabBar({ top, phrases }, { width, height }) {
+  const isPlainText = phrases.every(({ text, status }) => status === null && !/\d/.test(text));
+  return top > height - width * TAB_BAR_HEIGHT && phrases.length >= MIN_TAB_COUNT && isPlainText;
+}
+
+/** Tests for filter tabs such as "Completed" beside "Cancelled", which describe no order. */
+function isFilterBar({ phrases }) {
+  const [completed, cancelled] = ['completed', 'cancelled'].map((status) =>
+    phrases.find((phrase) => phrase.status === status && phrase.freeWordCount === 0),
+  );
+  return completed && cancelled && completed.left !== cancelled.left && !phrases.some(hasPrice);
+}
+
+/** Tests for text in a thumbnail: it stands to the left of a column that holds a name and another line. */
+function isLogoText(phrase, phrases, { width }) {
+  if (phrase.freeWordCount === 0 || phrase.right > width * MAX_THUMBNAIL_RIGHT) return false;
+  const neighbors = phrases.filter(
+    (other) =>
+      other.left > phrase.right &&
+      other.left < width * MAX_TEXT_COLUMN_LEFT &&
+      Math.abs(getMiddle(other) - getMiddle(phrase)) < MAX_THUMBNAIL_REACH * getHeight(other),
+  );
+  return neighbors.some(
+    (name) =>
+      isPossibleName(name) &&
+      name.top < phrase.bottom &&
+      neighbors.some((other) => other.top > name.top && other.bottom > phrase.top && isAligned(name, other)),
+  );
+}
+
+/** Removes the status bar, tab bars and the text inside logos. */
+export function removeDecoration(lines, imageSize) {
+  const phrases = listPhrases(
+    lines.filter((line) => !isStatusBar(line, imageSize) && !isTabBar(line, imageSize) && !isFilterBar(line)),
+  );
+  return groupIntoLines(phrases.filter((phrase) => !isLogoText(phrase, phrases, imageSize)));
+}

@@ -1,0 +1,45 @@
+function replaceLettersWithDigits(text) {
+  return text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1');
+}
+
+/** Each repair is the two arguments of String.replace. */
+const REPAIRS = [
+  // Icons and trademark signs.
+  [/[®™©①-⓿←-⇿›»>]/g, ' '],
+  // Full-width punctuation.
+  [/[！-～￥]/g, (character) => character.normalize('NFKC')],
+  [/[‘’`]/g, "'"],
+  [/[−–—]/g, '-'],
+  [/β/g, 'ß'],
+  // "f87.85", "S12.50"
+  [/(?<![\p{L}\d])f(?=\d+\.\d\d\b)/gu, '£'],
+  [/(?<![\p{L}\d])S(?=\d+\.\d\d\b)/gu, '$'],
+  // "$O.99", "Rsl12", "RpO"
+  [/(?<=[$£€₹]|\bR[ps]\.? ?)[\dOoIl][\dOoIl.,]*(?!\p{L})/gu, replaceLettersWithDigits],
+  // "l1.38", "2O26", "1O:31", but not the unit in "0.5l"
+  [/(?<![\p{L}\d])(?=[OIl.,:/]{0,4}\d)[\dOIl.,:/]*[\dO](?![\p{L}\d])/gu, replaceLettersWithDigits],
+  // "l item", "Dec 1l"
+  [/(?<![^ ])[\dl]?l(?![^ ,])/g, replaceLettersWithDigits],
+  // "0ct", "N0v"
+  [
+    /0(?=[ck]t)|(?<=\p{L})0(?=\p{Ll})/gu,
+    (_, offset, text) => (/\p{L}/u.test(text[offset - 1] ?? '') ? 'o' : 'O'),
+  ],
+  // "GriIl", "EI Sol"
+  [/(?<=\p{Ll})(?<!Mc)I|(?<=\b\p{Lu})I(?=\p{Ll})|(?<=\b[AE])I(?= \p{Lu}\p{Ll})/gu, 'l'],
+  // "lndian", "lHOP"
+  [/(?<![\p{L}'])l(?=[cdmnrstz]\p{L}|n\b|\p{Lu}{2})/gu, 'I'],
+  // "$12. 50", "$ 12 .50"
+  [/(?<=[$£€₹] ?\d+)(?: \.|\. )(?=\d\d\b)/g, '.'],
+  // "2 Okt 202610:05"
+  [/(?<=\b20\d\d)(?=\d\d?:\d\d)/g, ' '],
+  [/\s+/g, ' '],
+];
+
+/** Undoes the character confusions of text recognition where the neighboring characters settle them. */
+export function repairText(text) {
+  return REPAIRS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  ).trim();
+}

@@ -1,0 +1,38 @@
+export const GERMAN = {
+  completed: 'geliefert, zugestellt, abgeschlossen, abgeholt, ausgeliefert',
+  cancelled: `storniert, abgebrochen, abgelehnt, fehlgeschlagen, erstattet, zurückerstattet, rückerstattet,
+    nicht geliefert, nicht zugestellt`,
+  refund: 'erstattet, zurückerstattet, rückerstattet, erstattung, rückerstattung',
+  partial: 'teilweise',
+  itemUnit: 'artikel, gericht, gerichte, produkt, produkte, position, positionen',
+  ride: 'fahrt',
+
+  subtotal: 'zwischensumme, warenwert, bestellwert',
+  total: 'gesamt, gesamtbetrag, gesamtsumme, gesamtpreis, summe, endbetrag, betrag, bezahlt, insgesamt',
+  fee: `gebühr, gebühren, lieferkosten, liefergebühr, servicegebühr, servicepauschale, mindermengenzuschlag,
+    zuschlag, verpackung, verpackungsgebühr, plattformgebühr, bearbeitungsgebühr`,
+  feeSubject: 'lieferung',
+  tax: 'mwst, ust, mehrwertsteuer, steuer, steuern',
+  taxOnFee: 'mwst auf',
+  tip: 'trinkgeld',
+  discount: 'rabatt, rabatte, gutschein, guthaben, aktion, angebot, nachlass',
+  otherCharge: 'pfand, spende, rundung',
+  included: 'inkl, inklusive, enthält, enthalten, enthaltene, davon',
+  paymentMethod: 'bezahlt mit, kreditkarte, barzahlung, klarna',
+  free: 'gratis, kostenlos',
+  promotion: 'gespart, spare, sparen, sparst, ersparnis, punkte, gültig, mindestbestellwert',
+
+  historyHeading: 'bestellverlauf, frühere bestellungen, vergangene bestellungen',
+  restaurantLabel: 'bestellung bei, bestellt bei, bestellung von, beleg für',
+  personLabel: 'fahrer, fahrerin, kurier, lieferadresse, adresse, kunde, hallo, danke, dank, guten appetit',
+  action: 'erneut bestellen, nochmal bestellen, wieder bestellen, bewerten, ansehen, anzeigen',
+  interface: `bestellung, bestellungen, bestellt, bestellnummer, bestelldetails, bestellübersicht, bestelldatum,
+    übersicht, beleg, rechnung, quittung, hilfe, konto, suche, start, alle, datum, uhrzeit, zahlung, nr, deine,
+    dein, meine, ihre, wurde, am, um, vom, für, und`,
+
+  orderScreen:
+    'bestellung, bestellungen, bestellverlauf, bestellt, geliefert, zugestellt, lieferkosten, artikel',
+  checkoutScreen: `warenkorb, kasse, jetzt bestellen, zahlungspflichtig, kostenpflichtig, bestellen und bezahlen,
+    bestellung aufgeben`,
+  unrelatedScreen: 'kontostand, umsätze, überweisung, lastschrift, versand, versandkosten, tisch, rückgeld',
+};

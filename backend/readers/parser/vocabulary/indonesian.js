@@ -1,0 +1,33 @@
+export const INDONESIAN = {
+  completed: 'selesai, terkirim, diantar, diterima, sudah sampai, berhasil',
+  cancelled: 'dibatalkan, batal, gagal, ditolak, dikembalikan, tidak berhasil',
+  refund: 'dikembalikan, pengembalian',
+  partial: 'sebagian',
+  itemUnit: 'menu, porsi, barang, produk',
+  ride: 'perjalanan ke, isi saldo',
+
+  subtotal: 'total harga, harga',
+  total: 'total pembayaran, total bayar, dibayar, jumlah',
+  fee: 'biaya, ongkir, ongkos',
+  feeSubject: 'pengiriman, layanan, kemasan',
+  tax: 'pajak, ppn',
+  taxOnFee: 'pajak atas',
+  tip: 'tip',
+  discount: 'diskon, potongan, kupon, koin',
+  otherCharge: 'donasi, pembulatan',
+  included: 'termasuk',
+  paymentMethod: 'bayar pakai, dibayar dengan, tunai, gopay, shopeepay, ovo',
+  free: 'gratis',
+  promotion: 'hemat, menghemat, poin, berlaku, hingga',
+
+  historyHeading: 'riwayat, riwayat pesanan',
+  restaurantLabel: 'restoran, resto, dari, pesanan dari, diambil dari',
+  personLabel: 'pengemudi, kurir, diantar ke, alamat, pelanggan, halo, hai, terima kasih, selamat menikmati',
+  action: 'pesan lagi, pesan ulang, beri nilai, beri penilaian, lihat',
+  interface: `pesanan, pesananmu, pemesanan, rincian, ringkasan, informasi, pembayaran, waktu, tanggal, bantuan,
+    beranda, aktivitas, semua, makanan, dana, saya, sudah, telah, pada, pukul, dan`,
+
+  orderScreen: 'pesanan, pesananmu, pemesanan, pesan lagi, diantar, pengiriman, ongkir',
+  checkoutScreen: 'keranjang, pesan sekarang, buat pesanan, konfirmasi pesanan, bayar sekarang',
+  unrelatedScreen: 'saldo, mutasi, rekening, kasir, meja, kembalian',
+};
