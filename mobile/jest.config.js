@@ -14,7 +14,8 @@ function createProject(platform) {
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
     transformIgnorePatterns: [`${packagePattern}(?!@iconify-icons)`, ...otherIgnorePatterns],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
-    fakeTimers: { enableGlobally: true },
+    // The fake clock's TZDate extends Date, which Jest's fake constructor does not allow.
+    fakeTimers: { enableGlobally: true, doNotFake: ['Date'] },
   };
 }
 

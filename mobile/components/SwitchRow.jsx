@@ -17,6 +17,7 @@ export function SwitchRow({ leading, title, subtitle, value, isDisabled, onChang
         disabled={isDisabled}
         trackColor={{ false: colors.textMuted, true: colors.success }}
         thumbColor={colors.white}
+        activeThumbColor={colors.white}
         onValueChange={onChange}
       />
     </Row>

@@ -4,6 +4,9 @@ const FIXED_COLORS = {
   brand: '#FFDE1A',
   onBrand: '#14231A',
   brandGreen: '#14532D',
+  peach: '#FFCDB2',
+  lavender: '#D9CFFF',
+  violet: '#6C5CE7',
   white: '#FFFFFF',
   backdrop: 'rgba(8, 14, 10, 0.55)',
 };

@@ -1,4 +1,4 @@
-import { convertAmount, toMajorUnits, toMinorUnits } from '@doughkeep/core/money';
+import { convertAmount, MAX_AMOUNT, toMajorUnits, toMinorUnits } from '@doughkeep/core/money';
 import { SLICES } from './slices';
 
 export function createCurrencyActions({ set, get }) {
@@ -12,8 +12,10 @@ export function createCurrencyActions({ set, get }) {
 
       function convertToCurrency(amount) {
         if (amount === null) return null;
-        if (shouldConvert) return convertAmount(amount, previousCurrency, currency);
-        return toMinorUnits(toMajorUnits(amount, previousCurrency), currency);
+        const convertedAmount = shouldConvert
+          ? convertAmount(amount, previousCurrency, currency)
+          : toMinorUnits(toMajorUnits(amount, previousCurrency), currency);
+        return Math.min(convertedAmount, MAX_AMOUNT);
       }
 
       let state = { ...get(), profile: { ...get().profile, currency } };

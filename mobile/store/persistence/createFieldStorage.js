@@ -31,7 +31,7 @@ function isSameEntry(savedValue, value) {
   return value.length === savedValue?.length && value.every((item, index) => item === savedValue[index]);
 }
 
-export function createFieldStorage(storage) {
+export function createFieldStorage(storage, schemasByField) {
   let generation = 0;
   let savedKeysByField = {};
   let savedValuesByKey = new Map();
@@ -83,6 +83,8 @@ export function createFieldStorage(storage) {
       const keys = entryValues.map((entryValue, entryIndex) => {
         const savedKey = savedKeys[entryIndex];
         const isUnchanged = isSameEntry(savedValuesByKey.get(savedKey), entryValue);
+        // An invalid entry would make the next launch unreadable, so it fails this save instead.
+        if (!isUnchanged) schemasByField[field].parse(entryValue);
         const key = isUnchanged ? savedKey : `${ENTRY_KEY_PREFIX}${field}/${entryIndex}/${generation}`;
         valuesByKey.set(key, entryValue);
         return key;

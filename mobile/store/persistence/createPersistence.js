@@ -18,7 +18,7 @@ function listPhotoNames(fields) {
 }
 
 export function createPersistence({ set, get, services }) {
-  const fieldStorage = createFieldStorage(services.storage);
+  const fieldStorage = createFieldStorage(services.storage, FIELD_SCHEMAS);
   let hydration = null;
   let lastSave = Promise.resolve();
   let savedFields = null;
@@ -56,7 +56,8 @@ export function createPersistence({ set, get, services }) {
 
     try {
       await fieldStorage.saveFields(fields);
-    } catch {
+    } catch (error) {
+      if (error instanceof z.ZodError) console.error(error);
       set({ hasSaveFailed: true });
       return false;
     }

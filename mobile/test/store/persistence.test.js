@@ -84,6 +84,17 @@ test('a save removes the entries that it replaces', async () => {
   expect(services.storage.entries.size).toBe(expectedEntryCount);
 });
 
+test('a value that fails its schema is not saved', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const launch = await launchStore({ scenario: 'onboarded' });
+
+  launch.store.getState().updateProfile({ guess_amount: NaN });
+  const { store } = await restartStore(launch);
+  consoleError.mockRestore();
+
+  expect(store.getState().profile.guess_amount).toBe(250000);
+});
+
 test('hydration deletes a photo that no field refers to', async () => {
   const launch = await launchStore({ scenario: 'onboarded' });
   await launch.services.photos.savePhoto('file:///abandoned.jpg');
