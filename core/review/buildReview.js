@@ -6,6 +6,7 @@
  * @property {'duplicate'|'already_saved'|'cancelled'|'foreign_currency'|'missing_total'|null} exclusion
  *   Why the order is left out of the total; null when it counts.
  * @property {string|null} originalId The draft or stored order that this row repeats.
+ * @property {boolean} addsDetails Whether this row fills in fields of the order that it repeats.
  * @property {object|null} replacedOrder The stored check-in order that this row replaces.
  */
 import { groupByKey } from '../collections/index.js';
@@ -19,14 +20,14 @@ function getExclusion(order) {
   return order.total === null ? 'missing_total' : null;
 }
 
-function createRow(draft, { mergedOrders, originalIds }, draftIds) {
-  const originalId = originalIds.get(draft.id) ?? null;
-  if (originalId !== null) {
-    const exclusion = draftIds.has(originalId) ? 'duplicate' : 'already_saved';
-    return { order: draft, exclusion, originalId, replacedOrder: null };
+function createRow(draft, { mergedOrders, duplicates }, draftIds) {
+  const duplicate = duplicates.get(draft.id);
+  if (duplicate) {
+    const exclusion = draftIds.has(duplicate.originalId) ? 'duplicate' : 'already_saved';
+    return { order: draft, exclusion, replacedOrder: null, ...duplicate };
   }
   const order = mergedOrders.get(draft.id);
-  return { order, exclusion: getExclusion(order), originalId, replacedOrder: null };
+  return { order, exclusion: getExclusion(order), replacedOrder: null, originalId: null, addsDetails: false };
 }
 
 /** Gives each counted row at most one check-in order of its date, and each check-in order one row. */
@@ -38,6 +39,14 @@ function assignCheckInOrders(rows, checkInOrders) {
   });
 }
 
+/** Returns 0 unless every row was read from a screenshot. */
+function countScreenshots(rows) {
+  const isFromScreenshots = rows.every(
+    ({ order }) => order.source === 'screenshot' && order.exported_id === null,
+  );
+  return isFromScreenshots ? new Set(rows.map(({ order }) => order.document_id)).size : 0;
+}
+
 function summarizeReview(rows, updates, storedOrderCount) {
   const countedRows = rows.filter((row) => row.exclusion === null);
   const countExclusions = (...exclusions) => rows.filter((row) => exclusions.includes(row.exclusion)).length;
@@ -45,6 +54,7 @@ function summarizeReview(rows, updates, storedOrderCount) {
   const capacity = Math.max(0, MAX_ORDER_COUNT - storedOrderCount);
   return {
     orderCount: countedRows.length,
+    screenshotCount: countScreenshots(rows),
     total: sumAmounts(countedRows.map((row) => row.order.total)),
     duplicateCount: countExclusions('duplicate', 'already_saved'),
     cancelledCount: countExclusions('cancelled'),

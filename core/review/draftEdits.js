@@ -43,7 +43,7 @@ export function acceptRows(drafts, review, rows) {
   return updateRows(drafts, review, rows, overruleFlag);
 }
 
-/** Sets `fields` that the user checked, which settles the row's warnings and accepts its conversion. */
+/** Applies the values of the order form, which settles the row's warnings and accepts its conversion. */
 export function editRow(drafts, review, row, fields) {
   return updateRows(drafts, review, [row], () => ({
     ...fields,
@@ -51,6 +51,12 @@ export function editRow(drafts, review, row, fields) {
     is_year_inferred: row.order.is_year_inferred && row.order.date === fields.date,
     warnings: [],
   }));
+}
+
+/** Sets the date of an undated row. Its other warnings stay, since the user checked nothing else. */
+export function setRowDate(drafts, review, row, date) {
+  const warnings = row.order.warnings.filter((warning) => warning !== 'missing_date');
+  return updateRows(drafts, review, [row], () => ({ date, warnings }));
 }
 
 export function deleteRow(drafts, review, row) {

@@ -15,6 +15,7 @@ function sortNewestFirst(rows) {
 /**
  * Splits the rows of a review into those that need the user's attention, those that are left out by
  * default, and the rest by month. Each group runs newest first; the month of undated rows is null.
+ * `acceptableRows` are the flagged rows that can be accepted together, without any input.
  */
 export function groupReviewRows(rows) {
   const sortedRows = sortNewestFirst(rows);
@@ -23,8 +24,12 @@ export function groupReviewRows(rows) {
     sortedRows.filter((row) => getRowFlag(row) === null),
     ({ order }) => getMonth(order.date ?? ''),
   );
+  const flaggedRows = sortedRows.filter((row) => getRowFlag(row) !== null && !isLeftOut(row));
   return {
-    flaggedRows: sortedRows.filter((row) => getRowFlag(row) !== null && !isLeftOut(row)),
+    flaggedRows,
+    acceptableRows: flaggedRows.filter(
+      (row) => row.order.total !== null && getRowFlag(row) !== 'replaces_check_in',
+    ),
     leftOutRows: sortedRows.filter(isLeftOut),
     months: [...rowsByMonth].map(([month, monthRows]) => ({
       month: month || null,

@@ -96,6 +96,12 @@ test('groupReviewRows separates flagged rows from left-out rows', () => {
   );
 });
 
+test('acceptableRows omits rows without a total and check-in replacements', () => {
+  const drafts = createDrafts([{}, { total: null }, { currency: 'AED' }]);
+  const { acceptableRows } = groupReviewRows(buildReview(drafts, [createCheckInOrder()]).rows);
+  assert.deepEqual(acceptableRows.map(getRowFlag), ['foreign_currency']);
+});
+
 test('groupReviewRows lists months newest first with their totals', () => {
   const drafts = createDrafts([
     { date: '2026-11-02', total: 100 },

@@ -7,6 +7,7 @@ import {
   deleteRow,
   editRow,
   getRowFlag,
+  setRowDate,
 } from '../../review/index.js';
 import { createCheckInOrder, createDrafts, createStoredOrder, FORM_FIELDS } from './support.js';
 
@@ -82,6 +83,13 @@ test('editRow marks a changed date as not inferred', () => {
   const fields = { date: '2024-12-22' };
   const { rows } = reviewAfterChange(createDrafts([{ is_year_inferred: true }]), 0, editRow, { fields });
   assert.equal(rows[0].order.is_year_inferred, false);
+});
+
+test('setRowDate keeps the warning about the total', () => {
+  const drafts = createDrafts([{ date: null, warnings: ['ambiguous_total'] }]);
+  const review = buildReview(drafts, []);
+  const [draft] = setRowDate(drafts, review, review.rows[0], '2026-12-01');
+  assert.deepEqual([draft.date, draft.warnings], ['2026-12-01', ['ambiguous_total']]);
 });
 
 test('deleteRow removes a row together with its duplicates', () => {

@@ -88,6 +88,14 @@ test('a receipt adds its fees, tips and time to a stored order', () => {
   assert.deepEqual(confirmDrafts(createDrafts([RECEIPT]), [storedOrder]), [{ ...storedOrder, ...RECEIPT }]);
 });
 
+test('only a duplicate that fills in a field has addsDetails', () => {
+  const { rows } = buildReview(createDrafts([{}], [{}], [RECEIPT]), []);
+  assert.deepEqual(
+    rows.map((row) => row.addsDetails),
+    [false, false, true],
+  );
+});
+
 test('a receipt does not overwrite the known fees of a stored order', () => {
   assert.equal(confirmDrafts(createDrafts([RECEIPT]), [createStoredOrder({ fees: 100 })])[0].fees, 100);
 });

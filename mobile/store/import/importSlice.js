@@ -14,6 +14,7 @@ import {
   deleteRow,
   draftOrderSchema,
   editRow,
+  setRowDate,
   shiftImageYear,
 } from '@doughkeep/core/review';
 import { z } from 'zod';
@@ -60,6 +61,7 @@ function createActions({ set, get, services: { device, ids } }) {
 
     acceptReviewRows: (review, rows) => changeDrafts(acceptRows, review, rows),
     editReviewRow: (review, row, fields) => changeDrafts(editRow, review, row, fields),
+    setReviewRowDate: (review, row, date) => changeDrafts(setRowDate, review, row, date),
     deleteReviewRow: (review, row) => changeDrafts(deleteRow, review, row),
     shiftImageYear: (documentId, yearCount) => changeDrafts(shiftImageYear, documentId, yearCount),
 

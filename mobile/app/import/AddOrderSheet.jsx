@@ -1,0 +1,15 @@
+import { useAppStore } from '@/context/StoreContext';
+import { OrderSheet } from '../orders/OrderSheet';
+
+/** Adds a manual order to the import in progress, then calls `onClose` and `onAdded`. */
+export function AddOrderSheet({ onAdded, onClose }) {
+  const addDraftOrder = useAppStore((state) => state.addDraftOrder);
+
+  function handleSave(fields) {
+    addDraftOrder(fields);
+    onClose();
+    onAdded();
+  }
+
+  return <OrderSheet onSave={handleSave} onClose={onClose} />;
+}

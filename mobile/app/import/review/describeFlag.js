@@ -1,0 +1,62 @@
+import { formatAmountInput, isSupportedCurrency } from '@doughkeep/core/money';
+import { getRowFlag } from '@doughkeep/core/review';
+
+const DOUBT_ACTIONS = { acceptLabel: 'Looks right', editLabel: 'Fix it' };
+
+const DOUBT_MESSAGES = {
+  cut_off: 'Part of it was cut off',
+  sum_mismatch: 'The receipt doesn’t add up to this',
+  ambiguous_date: 'We’re not sure about the date',
+  ambiguous_total: 'We’re not sure about the total',
+  ambiguous_fees: 'Its fees may include tax',
+};
+
+function describeForeignOrder({ total, foreign_amount: { currency, total: paidTotal } }, money) {
+  if (total === null || !isSupportedCurrency(currency) || paidTotal === null) {
+    return {
+      message: `Paid in ${currency ?? 'another currency'}. Not counted yet`,
+      editLabel: `Enter it in ${money.currency}`,
+    };
+  }
+  return {
+    message: `Converted from ${currency}\u00a0${formatAmountInput(paidTotal, currency)}. Not counted yet`,
+    acceptLabel: 'Count it',
+    editLabel: 'Change',
+  };
+}
+
+/**
+ * Words the flag of a review row. `money` is the result of useMoney.
+ *
+ * @returns {{message: string|null, acceptLabel?: string, editLabel?: string}} A label is absent when its action
+ *   does not apply.
+ */
+export function describeFlag(row, money) {
+  const flag = getRowFlag(row);
+  switch (flag) {
+    case 'duplicate':
+      return {
+        message: row.addsDetails ? 'Merged into the same order' : 'Looks like a duplicate',
+        acceptLabel: 'Count it',
+      };
+    case 'already_saved':
+      return {
+        message: row.addsDetails ? 'Adds details to a saved order' : 'Already in your orders',
+        acceptLabel: 'Count it',
+      };
+    case 'cancelled':
+      return { message: 'Canceled or refunded', acceptLabel: 'Count it' };
+    case 'foreign_currency':
+      return describeForeignOrder(row.order, money);
+    case 'missing_total':
+      return { message: 'No total shown. Not counted yet', editLabel: 'Add the total' };
+    case 'missing_date':
+      return { message: 'No date shown', editLabel: 'Add the date', acceptLabel: 'Skip' };
+    case 'missing_restaurant':
+      return { message: 'No restaurant shown', editLabel: 'Add the name', acceptLabel: 'Skip' };
+    case 'replaces_check_in':
+      return { message: null, acceptLabel: 'Keep both', editLabel: 'Change' };
+    default:
+      return { message: DOUBT_MESSAGES[flag] ?? 'This one was hard to read', ...DOUBT_ACTIONS };
+  }
+}
