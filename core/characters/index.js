@@ -1,0 +1,2 @@
+export * from './characterTable.js';
+export * from './traits.js';

@@ -1,0 +1,2 @@
+export * from './dailySpend.js';
+export * from './dailySpendSchemas.js';

@@ -1,0 +1,3 @@
+export * from './listEquivalents.js';
+export * from './localPrices.js';
+export * from './referenceItems.js';

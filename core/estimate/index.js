@@ -1,0 +1,3 @@
+export * from './calculateEstimate.js';
+export * from './estimateSchemas.js';
+export * from './suggestions.js';
