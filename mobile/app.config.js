@@ -22,8 +22,6 @@ function assertBackendUrl({ NODE_ENV, CONFIGURATION, EXPO_PUBLIC_BACKEND_URL }) 
   }
 }
 
-assertBackendUrl(process.env);
-
 const iosWidgets = [
   {
     name: 'StreakWidget',
@@ -64,7 +62,7 @@ const androidAssetFonts = [
   require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
 ];
 
-module.exports = {
+const appConfig = {
   name: 'Doughkeep',
   slug: 'doughkeep',
   scheme: 'doughkeep',
@@ -135,4 +133,10 @@ module.exports = {
     // Listed before expo-widgets, this plugin resets every target's MARKETING_VERSION to 1.0.
     ['react-native-device-activity', { appGroup: APP_GROUP }],
   ],
+};
+
+// Expo CLI loads this file before it sets NODE_ENV, and calls the function again afterward.
+module.exports = function getAppConfig() {
+  assertBackendUrl(process.env);
+  return appConfig;
 };
