@@ -4,12 +4,14 @@ import { addDays } from 'date-fns/addDays';
 import { BillingError } from '@/services/billing/BillingError';
 import { INACTIVE_ENTITLEMENT } from '@/services/billing/plans';
 
+import { createEmitter } from './createEmitter';
+
 const PERIOD_DAYS = { yearly: 365, weekly: 7 };
 const TRIAL_DAYS = 7;
 
 /** A Billing without a store. A subscription renews until `lapseSubscription` is called. */
 export function createFakeBilling({ clock }) {
-  const listeners = new Set();
+  const entitlementUpdates = createEmitter();
   let entitlement = INACTIVE_ENTITLEMENT;
   let purchaseOutcome = 'purchased';
   let pendingPlanId = null;
@@ -23,7 +25,7 @@ export function createFakeBilling({ clock }) {
 
   function setEntitlement(nextEntitlement) {
     entitlement = nextEntitlement;
-    listeners.forEach((listener) => listener(entitlement));
+    entitlementUpdates.emit(entitlement);
   }
 
   function getTrialDays(planId) {
@@ -64,10 +66,7 @@ export function createFakeBilling({ clock }) {
       assertStoreAvailable();
       return entitlement;
     },
-    subscribeToEntitlement(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToEntitlement: entitlementUpdates.subscribe,
     async openSubscriptionPage() {},
 
     // Simulation controls

@@ -1,11 +1,12 @@
 import { toInstant } from '@doughkeep/core/dates';
 
+import { createEmitter } from './createEmitter';
 import { createFakePermission } from './createFakePermission';
 
 /** A Workouts service on an in-memory health store. */
 export function createFakeWorkouts({ clock }) {
   const permission = createFakePermission();
-  const privacyListeners = new Set();
+  const privacyRequests = createEmitter();
   const workoutEnds = [];
   let availability = 'available';
   let isReadable = true;
@@ -29,10 +30,7 @@ export function createFakeWorkouts({ clock }) {
     registerBackgroundHandler(handler) {
       handleWorkoutChange = handler;
     },
-    subscribeToPrivacyRequests(listener) {
-      privacyListeners.add(listener);
-      return () => privacyListeners.delete(listener);
-    },
+    subscribeToPrivacyRequests: privacyRequests.subscribe,
 
     // Simulation controls
     /** Records a workout and, while background delivery is enabled, awaits the background handler. */
@@ -42,7 +40,7 @@ export function createFakeWorkouts({ clock }) {
       if (isBackgroundDeliveryEnabled) await handleWorkoutChange?.();
     },
     isBackgroundDeliveryEnabled: () => isBackgroundDeliveryEnabled,
-    requestPrivacyPolicy: () => privacyListeners.forEach((listener) => listener()),
+    requestPrivacyPolicy: privacyRequests.emit,
     setAvailability(nextAvailability) {
       availability = nextAvailability;
     },

@@ -1,0 +1,81 @@
+/**
+ * The native module beneath react-native-device-activity, modeled on the library's Swift source, so that
+ * tests run the library's own JavaScript. A token lists its entries: "app:doordash,website:wolt".
+ */
+
+function parseToken({ activitySelectionToken }) {
+  return activitySelectionToken?.split(',') ?? [];
+}
+
+function countEntries(entries, kind) {
+  return entries.filter((entry) => entry.startsWith(`${kind}:`)).length;
+}
+
+export function createFakeScreenTime() {
+  const system = {
+    authorizationStatus: 2,
+    shielded: [],
+    filteredDomains: [],
+    schedules: {},
+    userDefaults: {},
+  };
+
+  function resetBlocks() {
+    system.shielded = [];
+    system.userDefaults.lastBlockUpdate = {};
+  }
+
+  function clearWebContentFilterPolicy() {
+    system.filteredDomains = [];
+    system.userDefaults.lastWebContentFilterPolicyUpdate = {};
+  }
+
+  /** Runs the stored actions as the monitor extension does. */
+  function fireCallback(activityName, callbackName) {
+    const actions = system.userDefaults[`actions_for_${activityName}_${callbackName}`] ?? [];
+    for (const action of actions) {
+      if (Date.now() >= (action.neverTriggerBefore ?? 0)) nativeModule[action.type]();
+    }
+  }
+
+  const nativeModule = {
+    resetBlocks,
+    clearWebContentFilterPolicy,
+    authorizationStatus: () => system.authorizationStatus,
+    async requestAuthorization() {},
+    blockSelection(input) {
+      system.shielded = [...new Set([...system.shielded, ...parseToken(input)])];
+    },
+    setWebContentFilterPolicy({ domains }) {
+      if (domains.length === 0) throw new Error('domains must contain at least one domain');
+      system.filteredDomains = domains;
+    },
+    isShieldActive: () => system.shielded.length > 0,
+    isWebContentFilterPolicyActive: () => system.filteredDomains.length > 0,
+    async startMonitoring(activityName, schedule) {
+      system.schedules[activityName] = schedule;
+    },
+    stopMonitoring(activityNames) {
+      for (const activityName of activityNames) delete system.schedules[activityName];
+    },
+    difference(firstInput, secondInput) {
+      const entries = parseToken(firstInput).filter((entry) => !parseToken(secondInput).includes(entry));
+      return {
+        applicationCount: countEntries(entries, 'app'),
+        categoryCount: countEntries(entries, 'category'),
+        webdomainCount: countEntries(entries, 'website'),
+      };
+    },
+    userDefaultsSet({ key, value }) {
+      if (JSON.stringify(value).includes(':null')) throw new Error(`UserDefaults key ${key} holds null`);
+      system.userDefaults[key] = value;
+    },
+    userDefaultsClearWithPrefix(prefix) {
+      for (const key of Object.keys(system.userDefaults)) {
+        if (key.startsWith(prefix)) delete system.userDefaults[key];
+      }
+    },
+  };
+
+  return { system, nativeModule, fireCallback };
+}
