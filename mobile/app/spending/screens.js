@@ -1,1 +1,3 @@
-export const SPENDING_SCREENS = [];
+import { SpendingScreen } from './SpendingScreen';
+
+export const SPENDING_SCREENS = [{ name: 'Spending', component: SpendingScreen }];

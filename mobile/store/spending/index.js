@@ -1,3 +1,3 @@
-export const SPENDING_SLICES = [
-  { createInitialState: () => ({ estimate: null }), createActions: () => ({ refreshDailySpend() {} }) },
-];
+import { spendingSlice } from './spendingSlice';
+
+export const SPENDING_SLICES = [spendingSlice];

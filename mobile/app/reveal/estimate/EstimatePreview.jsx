@@ -1,0 +1,51 @@
+import { calculateEstimatedDailySpend } from '@doughkeep/core/dailySpend';
+import { calculateEstimateTotal, calculateYearlySpend } from '@doughkeep/core/estimate';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { SPACING } from '@/constants/theme';
+import { useMoney } from '@/hooks/useMoney';
+import { useIsShortWindow } from '../useIsShortWindow';
+
+// The card does not scroll, so larger text would leave no room for a field above the keyboard.
+const MAX_FONT_SCALE = 1.2;
+
+/** The live result: the total, or the daily spend when a check-in needs it. */
+export function EstimatePreview({ estimate, isForCheckIn }) {
+  const { formatAmount, formatRoundedAmount } = useMoney();
+  const isShortWindow = useIsShortWindow();
+  const figureText = isForCheckIn
+    ? formatAmount(estimate ? calculateEstimatedDailySpend(estimate) : 0)
+    : formatRoundedAmount(estimate ? calculateEstimateTotal(estimate) : 0);
+
+  return (
+    <Card
+      background="brandGreen"
+      accessible
+      aria-live="polite"
+      style={[styles.card, isShortWindow && styles.shortCard]}
+    >
+      <AppText
+        variant={isShortWindow ? 'captionStrong' : 'label'}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {isForCheckIn ? 'A day without delivery keeps' : 'You’ve spent about'}
+      </AppText>
+      <Figure size={isShortWindow ? 28 : 52} color="brand" align="center">
+        {figureText}
+      </Figure>
+      <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {estimate
+          ? `That’s ${formatRoundedAmount(calculateYearlySpend(estimate))} a year.`
+          : 'Three rough answers will tell us.'}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, marginHorizontal: SPACING.page, marginBottom: 8 },
+  shortCard: { paddingVertical: 8 },
+});
