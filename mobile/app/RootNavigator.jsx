@@ -18,6 +18,8 @@ import { REVEAL_SCREENS } from './reveal/screens';
 import { SETTINGS_SCREENS } from './settings/screens';
 import { SPENDING_SCREENS } from './spending/screens';
 import { COOK_SCREENS } from './tabs/cook/screens';
+import { GOAL_SCREENS } from './tabs/goals/screens';
+import { HOME_SCREENS } from './tabs/home/screens';
 import { TabNavigator } from './tabs/TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -28,6 +30,8 @@ const SCREENS = [
   ...IMPORT_SCREENS,
   ...REVEAL_SCREENS,
   ...SPENDING_SCREENS,
+  ...HOME_SCREENS,
+  ...GOAL_SCREENS,
   ...COOK_SCREENS,
   ...PAYWALL_SCREENS,
   ...BLOCK_SCREENS,

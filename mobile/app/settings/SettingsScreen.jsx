@@ -5,6 +5,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useAppStore } from '@/context/StoreContext';
 import { CurrencySetting } from './CurrencySetting';
 import { DataSettings } from './DataSettings';
+import { ReminderSettings } from './ReminderSettings';
 
 export function SettingsScreen({ navigation }) {
   const isAiAllowed = useAppStore((state) => state.profile.ai_allowed);
@@ -12,6 +13,7 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
+      <ReminderSettings />
       <ListSection title="Preferences">
         <CurrencySetting />
         <SwitchRow
