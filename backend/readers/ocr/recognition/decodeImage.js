@@ -1,0 +1,21 @@
+import { openImage } from '../../../app/images/openImage.js';
+
+// Larger images are scaled down to fit, which bounds the work for one image.
+const MAX_WIDTH = 2560;
+const MAX_HEIGHT = 32_000;
+
+/** Decodes an uploaded file to a grey bitmap. Resolves to null when it is not a whole, supported image. */
+export async function decodeImage(image) {
+  try {
+    const { data, info } = await openImage(image)
+      .resize(MAX_WIDTH, MAX_HEIGHT, { fit: 'inside', withoutEnlargement: true })
+      // Both dark and light text on a transparent background stay visible against this grey.
+      .flatten({ background: '#bbbbbb' })
+      .greyscale()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return { pixels: data, width: info.width, height: info.height };
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,59 @@
+// A line that slides under a header or tab bar loses its top or bottom, and with it perhaps a decimal point,
+// while the model stays confident. The shapes of the glyphs that remain reveal the cut.
+import { cropBitmap } from './bitmap.js';
+import { getHeight, getWidth } from './boxes.js';
+import { calculateQuantile } from './calculateQuantile.js';
+import { findReadings } from './characters.js';
+import { INK_THRESHOLD } from './extractInk.js';
+
+const CLOSED_TOP_PATTERN = /[0235789BCDEFGOPRS]/;
+const CLOSED_BOTTOM_PATTERN = /[023568BCDEGLOSUceos]/;
+const TALL_PATTERN = /[\dA-Zbdfhkl]/;
+const SHORT_PATTERN = /[aemnr]/;
+
+const EDGE_FRACTION = 0.12;
+const MAX_X_HEIGHT_RATIO = 0.88;
+const MAX_DIGIT_ASPECT_RATIO = 1;
+
+/** Returns the glyphs that hold exactly one character, which matches `pattern`. */
+function selectGlyphs(characters, pattern) {
+  return characters
+    .filter(({ text, glyph }) => pattern.test(text) && findReadings(characters, glyph).length === 1)
+    .map(({ glyph }) => glyph);
+}
+
+/** @param {'top' | 'bottom'} edge */
+function isGlyphOpen(ink, glyph, edge) {
+  const depth = Math.ceil(EDGE_FRACTION * getHeight(glyph));
+  const top = edge === 'top' ? glyph.top : glyph.bottom - depth;
+  const left = glyph.left + Math.floor(getWidth(glyph) / 2);
+  const { pixels } = cropBitmap(ink, { left, top, right: left + 1, bottom: top + depth });
+  return pixels.every((coverage) => coverage < INK_THRESHOLD / 2);
+}
+
+function hasOpenEdge(ink, glyphs, edge) {
+  const openCount = glyphs.filter((glyph) => isGlyphOpen(ink, glyph, edge)).length;
+  return openCount > glyphs.length / 3;
+}
+
+function hasClippedAscenders(characters) {
+  const tallHeight = calculateQuantile(selectGlyphs(characters, TALL_PATTERN).map(getHeight), 0.5);
+  const shortHeight = calculateQuantile(selectGlyphs(characters, SHORT_PATTERN).map(getHeight), 0);
+  return shortHeight > MAX_X_HEIGHT_RATIO * tallHeight;
+}
+
+function hasFlattenedDigits(characters) {
+  const aspectRatios = selectGlyphs(characters, /[02-9]/).map((glyph) => getWidth(glyph) / getHeight(glyph));
+  return calculateQuantile(aspectRatios, 0.5) > MAX_DIGIT_ASPECT_RATIO;
+}
+
+export function isLineCutOff(characters, { box, ink }, imageHeight) {
+  return (
+    box.top === 0 ||
+    box.bottom === imageHeight ||
+    hasOpenEdge(ink, selectGlyphs(characters, CLOSED_TOP_PATTERN), 'top') ||
+    hasOpenEdge(ink, selectGlyphs(characters, CLOSED_BOTTOM_PATTERN), 'bottom') ||
+    hasClippedAscenders(characters) ||
+    hasFlattenedDigits(characters)
+  );
+}

@@ -1,0 +1,73 @@
+// Runs the recognition model on one line and decodes its CTC output.
+import { createBitmap, getRow, resizeBitmap } from './bitmap.js';
+import { HOMOGLYPH_GROUPS } from './resolveHomoglyphs.js';
+
+const INPUT_HEIGHT = 48;
+const STEP_WIDTH = 8;
+const MARGIN_X = 8;
+const MARGIN_Y = 7;
+
+const BLANK = '';
+
+/** Parses the model's dictionary file into the text of each output class. */
+export function parseAlphabet(dictionary) {
+  return [BLANK, ...dictionary.split('\n').filter(Boolean), ' '];
+}
+
+/** Draws `ink` black on white, with a margin. */
+async function createModelInput(ink, horizontalScale) {
+  const height = INPUT_HEIGHT - 2 * MARGIN_Y;
+  const stepCount = Math.ceil((horizontalScale * ink.width * height) / ink.height / STEP_WIDTH);
+  const resized = await resizeBitmap(ink, stepCount * STEP_WIDTH, height);
+  const input = createBitmap(resized.width + 2 * MARGIN_X, INPUT_HEIGHT);
+  for (let y = 0; y < height; y += 1) getRow(input, MARGIN_Y + y).set(getRow(resized, y), MARGIN_X);
+  return { ...input, pixels: input.pixels.map((coverage) => 255 - coverage) };
+}
+
+function findMaxIndex(values) {
+  let maxIndex = 0;
+  for (let index = 1; index < values.length; index += 1) {
+    if (values[index] > values[maxIndex]) maxIndex = index;
+  }
+  return maxIndex;
+}
+
+/** Hesitating between look-alikes is no sign of a misread glyph, so their probabilities are added. */
+function calculateConfidence(text, probabilities, alphabet) {
+  const group = HOMOGLYPH_GROUPS.find((homoglyphs) => homoglyphs.includes(text)) ?? [text];
+  return group.reduce((sum, homoglyph) => sum + probabilities[alphabet.indexOf(homoglyph)], 0);
+}
+
+/** Greedy CTC decoding: takes the best class of each step, merges repeats and drops blanks. */
+function decodeOutput({ data, dims: [, stepCount, classCount] }, alphabet) {
+  const runs = [];
+  for (let step = 0; step < stepCount; step += 1) {
+    const probabilities = data.subarray(step * classCount, (step + 1) * classCount);
+    const text = alphabet[findMaxIndex(probabilities)];
+    if (runs.at(-1)?.text !== text) runs.push({ text, startStep: step, confidence: 0 });
+    const run = runs.at(-1);
+    run.endStep = step + 1;
+    run.confidence = Math.max(run.confidence, calculateConfidence(text, probabilities, alphabet));
+  }
+  return runs.filter((run) => run.text !== BLANK);
+}
+
+function findNearestGlyph(glyphs, x) {
+  return glyphs[findMaxIndex(glyphs.map((glyph) => Math.min(x - glyph.left, glyph.right - x)))];
+}
+
+/** @returns {Promise<import('./characters.js').Character[]>} Left to right, without the spaces. */
+export async function readCharacters({ ink, glyphs }, horizontalScale, { runRecognition, alphabet }) {
+  const input = await createModelInput(ink, horizontalScale);
+  const runs = decodeOutput(await runRecognition(input), alphabet);
+  const scale = ink.width / (input.width - 2 * MARGIN_X);
+
+  return runs
+    .map(({ text, startStep, endStep, confidence }, index) => ({
+      text,
+      confidence,
+      hasSpaceBefore: runs[index - 1]?.text === ' ',
+      glyph: findNearestGlyph(glyphs, (((startStep + endStep) / 2) * STEP_WIDTH - MARGIN_X) * scale),
+    }))
+    .filter((character) => character.text.trim() !== '');
+}
