@@ -23,7 +23,8 @@ const DESCRIPTOR_WORDS = new Set(
 const PRODUCT_WORDS = new Set(
   splitWords(`juice drink soda ale beer tea smoothie shake soup broth stock gravy sauce paste dip dressing
     spread jam curd chutney oil powder salt seasoning seeds chips crisps crackers cookies biscuits cake cakes
-    pie pudding salad nuggets chocolate beans flavor flavour flavored flavoured substitute alternative`),
+    pie pudding salad nuggets chocolate beans flavor flavour flavored flavoured substitute alternative
+    nut noodle vinaigrette cheesecake tart bar bars`),
 );
 
 /** Words that turn the following term into another product, also from the previous line. */

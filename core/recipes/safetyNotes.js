@@ -16,7 +16,7 @@ const SAFETY_NOTES = [
   },
   {
     appliesTo: ({ ingredients }) => ['chicken', 'ground_beef', 'sausage'].some((id) => id in ingredients),
-    text: 'No thermometer? Cut into the thickest piece: it should be steaming, with no pink and clear juices.',
+    text: 'No thermometer? Cut into the thickest piece: it should be steaming, with clear juices and no pink.',
   },
   {
     appliesTo: ({ ingredients }) => 'rice' in ingredients,

@@ -48,7 +48,7 @@ export const EGG_MEALS = [
   {
     id: 'tomato_egg_stir_fry',
     title: 'Tomato and egg stir-fry',
-    illustration: 'cooking',
+    illustration: 'tomato',
     minutes: 10,
     portions: 1,
     ingredients: { egg: 3, tomato: 2, oil: 2, sugar: 1 },
@@ -63,7 +63,7 @@ export const EGG_MEALS = [
   {
     id: 'potato_omelette',
     title: 'Spanish potato omelette',
-    illustration: 'cooking',
+    illustration: 'potato',
     minutes: 30,
     portions: 2,
     ingredients: { egg: 5, potato: 350, onion: 1, oil: 4 },

@@ -62,7 +62,7 @@ export const MEAT_AND_FISH_MEALS = [
   {
     id: 'beef_rice_bowl',
     title: 'Sweet soy beef bowl',
-    illustration: 'steaming-bowl',
+    illustration: 'curry-rice',
     minutes: 15,
     portions: 2,
     ingredients: { ground_beef: 250, rice: 150, soy_sauce: 3, sugar: 4, oil: 1 },

@@ -89,7 +89,7 @@ export const VEGETABLE_MEALS = [
   {
     id: 'sticky_tofu_bowl',
     title: 'Sticky tofu bowl',
-    illustration: 'steaming-bowl',
+    illustration: 'bento-box',
     minutes: 20,
     portions: 2,
     ingredients: { tofu: 400, rice: 150, soy_sauce: 3, sugar: 4, oil: 2 },

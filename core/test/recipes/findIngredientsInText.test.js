@@ -38,6 +38,7 @@ const NON_MATCHING_CASES = [
   ['Garlic bread'],
   ['Butter chicken'],
   ['Chicken noodle soup'],
+  ['CHICKEN', 'NOODLE', 'SOUP'],
   ['Cheese & onion'],
   ['Egg free'],
   ['Contains: milk'],

@@ -23,13 +23,13 @@ function buildCardContent({ hasPlus, isAiAllowed, photo, meals }) {
   }
   if (!isAiAllowed) {
     return {
-      subtitle: 'Tap what you have and get meals for tonight.',
+      subtitle: 'Tell us, get tonight’s meals.',
       label: 'Pick ingredients',
       icon: 'basket-outline',
     };
   }
   return {
-    subtitle: 'Snap it and get meals for tonight.',
+    subtitle: 'Snap it for tonight’s meals.',
     label: 'Take a fridge photo',
     icon: 'camera-outline',
     routeName: 'FridgeCamera',

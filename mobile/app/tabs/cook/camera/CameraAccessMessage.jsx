@@ -10,13 +10,13 @@ const MESSAGES = {
   undetermined: {
     rightSource: cheeseWedge,
     title: 'Show us your fridge',
-    message: 'Doughkeep uses the camera for this photo only, and deletes it once it’s read.',
+    message: 'Doughkeep needs your camera to spot what you could cook tonight.',
     actionLabel: 'Continue',
   },
   denied: {
     rightSource: locked,
     title: 'The camera is off',
-    message: 'Switch on Camera for Doughkeep in your phone’s settings, then come back.',
+    message: 'Switch on Camera for Doughkeep in your phone’s settings.',
     actionLabel: 'Open settings',
   },
   failed: {

@@ -38,7 +38,7 @@ export function IngredientPicker({ header, onToggle, onDone, children }) {
     );
   }
 
-  const promptLabel = selectedIngredients.length === 0 ? 'Tap what you have' : 'Pick a few more';
+  const promptLabel = selectedIngredients.length === 0 ? 'See meal ideas' : 'Pick a few more';
   const doneLabel = meals.length === 0 ? promptLabel : `See ${formatCount(meals.length, 'meal idea')}`;
 
   return (

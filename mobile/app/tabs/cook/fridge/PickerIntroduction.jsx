@@ -33,8 +33,8 @@ export function PickerIntroduction() {
       <RowCard
         background="tintPurple"
         illustration={shield}
-        title="No photo needed"
-        subtitle="AI is off, so nothing leaves your phone. To use photos, switch it on in Settings."
+        title="Tap what you have"
+        subtitle="AI is off. To use a photo instead, switch it on in Settings."
         onPress={() => navigation.navigate('Settings')}
       />
     );

@@ -14,11 +14,16 @@ import { CostBreakdown } from './CostBreakdown';
 import { RecipeSteps } from './RecipeSteps';
 import { ShoppingList } from './ShoppingList';
 
-const SECTIONS = [
-  { value: 'ingredients', label: 'Shopping' },
+const QUICK_MEAL_SECTIONS = [
+  { value: 'ingredients', label: 'Ingredients' },
   { value: 'steps', label: 'Steps' },
 ];
-const FAKEAWAY_SECTIONS = [...SECTIONS, { value: 'costs', label: 'Savings' }];
+
+const FAKEAWAY_SECTIONS = [
+  { value: 'ingredients', label: 'Shopping' },
+  { value: 'steps', label: 'Steps' },
+  { value: 'costs', label: 'Savings' },
+];
 
 export function RecipeScreen({ navigation, route }) {
   const recipe = getRecipe(route.params.recipeId);
@@ -52,7 +57,7 @@ export function RecipeScreen({ navigation, route }) {
         )}
       </Card>
       <SegmentedControl
-        options={isFakeaway(recipe) ? FAKEAWAY_SECTIONS : SECTIONS}
+        options={isFakeaway(recipe) ? FAKEAWAY_SECTIONS : QUICK_MEAL_SECTIONS}
         value={section}
         onChange={setSection}
       />
