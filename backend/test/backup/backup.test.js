@@ -135,3 +135,18 @@ for (const fields of [{ data: [] }, { data: null }, { base_revision: -1 }, { req
     assertOutcome(await uploadBackup(client, 0, fields), '400 invalid_request');
   });
 }
+
+test('PUT /backup rejects data that is nested too deeply to serialize', async (context) => {
+  const backend = await createTestServer(context, testDatabase);
+  const client = await createSignedInClient(backend);
+  const nestedArrays = '['.repeat(100_000) + ']'.repeat(100_000);
+
+  const response = await backend.server.inject({
+    method: 'PUT',
+    url: '/backup',
+    headers: { ...client.headers, 'content-type': 'application/json' },
+    body: `{"base_revision":0,"data":{"orders":${nestedArrays}}}`,
+  });
+
+  assertOutcome(response, '400 invalid_request');
+});
