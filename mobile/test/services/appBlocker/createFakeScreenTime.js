@@ -30,11 +30,11 @@ export function createFakeScreenTime() {
     system.userDefaults.lastWebContentFilterPolicyUpdate = {};
   }
 
-  /** Runs the stored actions as the monitor extension does. */
-  function fireCallback(activityName, callbackName) {
+  /** Runs the stored actions as the monitor extension would at the Date `firedAt`. */
+  function fireCallback(activityName, callbackName, firedAt) {
     const actions = system.userDefaults[`actions_for_${activityName}_${callbackName}`] ?? [];
     for (const action of actions) {
-      if (Date.now() >= (action.neverTriggerBefore ?? 0)) nativeModule[action.type]();
+      if (firedAt.getTime() >= (action.neverTriggerBefore ?? 0)) nativeModule[action.type]();
     }
   }
 

@@ -7,7 +7,6 @@ jest
   .spyOn(jest.requireMock('expo-modules-core'), 'requireOptionalNativeModule')
   .mockReturnValue(mockNativeModule);
 
-const NOW = new Date(2027, 0, 8, 18, 0);
 const DEADLINE = new Date(2027, 0, 29, 20, 14, 30);
 const AFTER_DEADLINE = new Date(2027, 0, 29, 20, 15);
 const EXTENDED_DEADLINE = new Date(2027, 3, 8);
@@ -24,7 +23,6 @@ function createLock({ selection = createSelection(), deadline = DEADLINE } = {})
 function setUpBlocker() {
   const { system, nativeModule, fireCallback } = createFakeScreenTime();
   Object.assign(mockNativeModule, nativeModule);
-  jest.setSystemTime(NOW);
   return { appBlocker: createAppBlocker(), system, fireCallback };
 }
 
@@ -109,10 +107,9 @@ describe('applyLock', () => {
   test('replaces a passed deadline before restarting an activity fires its callback', async () => {
     const { appBlocker, fireCallback } = setUpBlocker();
     await appBlocker.applyLock(createLock());
-    jest.setSystemTime(AFTER_DEADLINE);
     const shieldStates = [];
     mockNativeModule.startMonitoring = async (activityName) => {
-      fireCallback(activityName, 'intervalDidEnd');
+      fireCallback(activityName, 'intervalDidEnd', AFTER_DEADLINE);
       shieldStates.push(mockNativeModule.isShieldActive());
     };
 
@@ -157,8 +154,7 @@ describe.each([
     const { appBlocker, system, fireCallback } = setUpBlocker();
     await appBlocker.applyLock(createLock());
 
-    jest.setSystemTime(AFTER_DEADLINE);
-    fireCallback(activityName, callbackName);
+    fireCallback(activityName, callbackName, AFTER_DEADLINE);
 
     expect(system).toMatchObject({ shielded: [], filteredDomains: [] });
   });
@@ -168,8 +164,7 @@ describe.each([
     await appBlocker.applyLock(createLock());
     await appBlocker.applyLock(createLock({ deadline: EXTENDED_DEADLINE }));
 
-    jest.setSystemTime(AFTER_DEADLINE);
-    fireCallback(activityName, callbackName);
+    fireCallback(activityName, callbackName, AFTER_DEADLINE);
 
     expect(system).toMatchObject({ shielded: ['app:doordash'], filteredDomains: ['doordash.com'] });
   });
