@@ -1,4 +1,5 @@
-const MILESTONES = [3, 7, 14, 30, 90, 365];
+/** The counts of clean days that are celebrated. */
+export const MILESTONES = [3, 7, 14, 30, 90, 365];
 
 /** Returns the first milestone above `cleanDays`, or null after the last one. */
 export function findNextMilestone(cleanDays) {

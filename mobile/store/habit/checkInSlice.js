@@ -57,7 +57,7 @@ function createCheckInActions({ set, get, services: { clock, ids } }) {
 
     endCelebration: () => set({ celebratedDate: null }),
 
-    dismissMilestone: () => set({ reachedMilestone: null }),
+    markMilestoneSeen: () => set({ reachedMilestone: null }),
   };
 }
 

@@ -15,15 +15,15 @@ function selectScheduledTime({ profile }) {
 
 // Triggers are instants, so a change of UTC offset also needs a new schedule.
 function selectScheduleInputs(state) {
-  const { checkIns, now, reminderPermission, today } = state;
-  return [selectScheduledTime(state), reminderPermission, checkIns, today, now.getTimezoneOffset()];
+  return [selectScheduledTime(state), state.checkIns, state.today, state.now.getTimezoneOffset()];
 }
 
 function createReminderActions({ set, get, services: { clock, reminders } }) {
   async function replaceSchedule() {
-    const isGranted = (await reminders.getPermissionStatus()) === 'granted';
+    const reminderPermission = await reminders.getPermissionStatus();
+    set({ reminderPermission });
     const time = selectScheduledTime(get());
-    const isEnabled = isGranted && time !== null;
+    const isEnabled = reminderPermission === 'granted' && time !== null;
     await reminders.replaceSchedule(isEnabled ? listReminders(get().checkIns, time, clock.getNow()) : []);
   }
 
@@ -37,7 +37,10 @@ function createReminderActions({ set, get, services: { clock, reminders } }) {
     // A failed sync is repeated by the next launch or change.
     syncReminders: () => Promise.all([replaceSchedule(), dismissAnsweredReminders()]).catch(console.warn),
 
-    /** Keeps the time after a refusal, so that reminders start once the system settings allow them. */
+    /**
+     * Resolves whether the permission is granted. The time is kept after a refusal, so that reminders start
+     * once the system settings allow them.
+     */
     async enableReminder() {
       const reminderPermission = await reminders.requestPermission();
       set(({ profile }) => ({
@@ -45,6 +48,8 @@ function createReminderActions({ set, get, services: { clock, reminders } }) {
         hasDeclinedReminder: false,
         profile: { ...profile, reminder_time: profile.reminder_time ?? DEFAULT_REMINDER_TIME },
       }));
+      await get().syncReminders();
+      return reminderPermission === 'granted';
     },
 
     disableReminder() {
@@ -71,18 +76,11 @@ export const reminderSlice = {
     });
   },
 
-  startEffects({ store, services: { lifecycle, reminders } }) {
-    function refreshPermission() {
-      reminders
-        .getPermissionStatus()
-        .then((status) => store.setState({ reminderPermission: status }), console.warn);
-    }
-
-    // The first status changes the schedule's inputs, which refills the schedule on every launch.
-    refreshPermission();
+  startEffects({ store, services }) {
+    const { syncReminders } = store.getState();
     return [
-      lifecycle.subscribeToForeground(refreshPermission),
-      store.subscribe(selectScheduleInputs, store.getState().syncReminders, { equalityFn: shallow }),
+      services.lifecycle.subscribeToForeground(syncReminders),
+      store.subscribe(selectScheduleInputs, syncReminders, { equalityFn: shallow, fireImmediately: true }),
     ];
   },
 };

@@ -1,4 +1,5 @@
-import { calculateStreak } from '@doughkeep/core/checkIns';
+import { calculateStreak, canCheckIn, getPromptDate } from '@doughkeep/core/checkIns';
+import { addDaysToDate } from '@doughkeep/core/dates';
 import { FREE_GOAL_LIMIT, SUBSCRIBER_GOAL_LIMIT } from '@doughkeep/core/goals';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -23,4 +24,23 @@ export function selectUndoableOrder(state) {
   const { orderUndo, orders } = state;
   if (orderUndo === null || !shallow(selectSavings(state), orderUndo.savingsAfter)) return null;
   return orders.findLast(({ id, source }) => id === orderUndo.orderId && source === 'checkin') ?? null;
+}
+
+/** Returns the check-ins without an answer whose feedback is still on screen. */
+function selectCheckInsBeforeFeedback(state) {
+  if (selectUndoableOrder(state) !== null) return state.orderUndo.savingsBefore.checkIns;
+  return state.checkIns.filter(({ date }) => date !== state.celebratedDate);
+}
+
+/**
+ * Returns the dates that Home asks about. An answered date keeps its card until its feedback ends, so
+ * that the second press of a double tap cannot answer the next date.
+ *
+ * @returns {{promptDate: string, backfillDate: string|null}}
+ */
+export function selectPromptDates(state) {
+  const checkIns = selectCheckInsBeforeFeedback(state);
+  const promptDate = getPromptDate(checkIns, state.now);
+  const previousDate = addDaysToDate(promptDate, -1);
+  return { promptDate, backfillDate: canCheckIn(checkIns, previousDate, state.today) ? previousDate : null };
 }

@@ -1,0 +1,5 @@
+import { GoalCompletedScreen } from './GoalCompletedScreen';
+
+export const GOAL_SCREENS = [
+  { name: 'GoalCompleted', component: GoalCompletedScreen, options: { animation: 'fade' } },
+];
