@@ -30,7 +30,7 @@ const importZones = [
   { target: 'core', from: ['mobile', 'backend'] },
   { target: ['backend/app', 'backend/database'], from: 'backend/readers' },
   {
-    target: ['backend/index.js', 'backend/app', 'backend/database', 'backend/readers'],
+    target: ['backend/*.js', 'backend/app', 'backend/database', 'backend/mail', 'backend/readers'],
     from: ['backend/dev', 'backend/test', 'mobile'],
   },
 ];
