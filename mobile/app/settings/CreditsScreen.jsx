@@ -29,7 +29,7 @@ const CREDITS = [
   {
     illustration: magnifyingGlass,
     title: 'Reading pictures',
-    subtitle: 'PaddleOCR and Tesseract. Apache License 2.0.',
+    subtitle: 'PaddleOCR by PaddlePaddle. Apache License 2.0.',
   },
   {
     illustration: coin,
