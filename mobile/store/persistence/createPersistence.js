@@ -19,13 +19,19 @@ function listPhotoNames(fields) {
 
 export function createPersistence({ set, get, services }) {
   const fieldStorage = createFieldStorage(services.storage, FIELD_SCHEMAS);
+  const trackedPhotoNames = new Set();
   let hydration = null;
   let lastSave = Promise.resolve();
   let savedFields = null;
 
-  async function deleteUnusedPhotos(photoNames) {
-    const usedNames = new Set(listPhotoNames(get()));
-    const unusedNames = photoNames.filter((name) => !usedNames.has(name));
+  function trackPhotos(photoNames) {
+    for (const name of photoNames) trackedPhotoNames.add(name);
+  }
+
+  async function deleteUnusedPhotos() {
+    const usedNames = new Set([get(), savedFields].filter(Boolean).flatMap(listPhotoNames));
+    const unusedNames = [...trackedPhotoNames].filter((name) => !usedNames.has(name));
+    for (const name of unusedNames) trackedPhotoNames.delete(name);
     // A photo that cannot be deleted now is found again by the next hydration.
     await services.photos.deletePhotos(unusedNames).catch(console.warn);
   }
@@ -44,7 +50,8 @@ export function createPersistence({ set, get, services }) {
       set({ storageStatus: error instanceof NewerVersionError ? 'newer_version' : 'unreadable' });
       return false;
     }
-    await services.photos.listPhotoNames().then(deleteUnusedPhotos, console.warn);
+    await services.photos.listPhotoNames().then(trackPhotos, console.warn);
+    await deleteUnusedPhotos();
     set({ storageStatus: 'ready' });
     return true;
   }
@@ -61,10 +68,9 @@ export function createPersistence({ set, get, services }) {
       set({ hasSaveFailed: true });
       return false;
     }
-    const previousPhotoNames = listPhotoNames(savedFields ?? fields);
     savedFields = fields;
     if (get().hasSaveFailed) set({ hasSaveFailed: false });
-    await deleteUnusedPhotos(previousPhotoNames);
+    await deleteUnusedPhotos();
     return true;
   }
 
@@ -81,6 +87,7 @@ export function createPersistence({ set, get, services }) {
 
     /** Saves the current state after any save in progress, and resolves whether it succeeded. */
     saveState() {
+      trackPhotos(listPhotoNames(get()));
       lastSave = lastSave.then(writeState);
       return lastSave;
     },
