@@ -17,14 +17,13 @@ export const estimateSchema = z.object({
 
 /** A form field whose text, with a decimal point or comma, becomes a number up to `max`. */
 function createQuantityField(max, unit) {
+  const maxMessage = `Enter up to ${max} ${unit}.`;
   return z
     .string()
     .trim()
     .regex(DECIMAL_PATTERN, 'Enter a number, like 2 or 1.5.')
     .transform((text) => Number(text.replace(',', '.')))
-    .pipe(
-      z.number().min(MIN_QUANTITY, `Enter at least ${MIN_QUANTITY}.`).max(max, `Enter up to ${max} ${unit}.`),
-    );
+    .pipe(z.number(maxMessage).min(MIN_QUANTITY, `Enter at least ${MIN_QUANTITY}.`).max(max, maxMessage));
 }
 
 function createAverageOrderField(currency, locale) {

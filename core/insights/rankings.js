@@ -64,11 +64,13 @@ export function rankWeekdays(orders) {
 /** Shortens `ranking` to `maxLength` entries by merging its tail into one entry named "Other". */
 export function collapseRanking(ranking, maxLength) {
   if (ranking.length <= maxLength) return ranking;
+  const head = ranking.slice(0, maxLength - 1);
   const tail = ranking.slice(maxLength - 1);
   const orderCount = countRankedOrders(tail);
-  const percent = calculatePercent(orderCount, countRankedOrders(ranking));
-  return [
-    ...ranking.slice(0, maxLength - 1),
-    { name: 'Other', orderCount, total: sumOrderTotals(tail), percent },
-  ];
+  // The remainder absorbs rounding, so that the shares add up to 100.
+  const percent = Math.max(
+    0,
+    head.reduce((remainder, entry) => remainder - entry.percent, 100),
+  );
+  return [...head, { name: 'Other', orderCount, total: sumOrderTotals(tail), percent }];
 }

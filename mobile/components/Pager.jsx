@@ -1,5 +1,5 @@
 import { Children, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SCREEN_CONTENT_STYLE } from './Screen';
 
@@ -12,6 +12,7 @@ export function Pager({ pageIndex, onChangePage, children }) {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const visibleIndexRef = useRef(0);
+  const pages = Children.toArray(children);
 
   useEffect(() => {
     if (pageIndex === visibleIndexRef.current) return;
@@ -19,7 +20,8 @@ export function Pager({ pageIndex, onChangePage, children }) {
   }, [isMotionReduced, pageIndex, width]);
 
   function handleScroll(event) {
-    const visibleIndex = Math.round(event.nativeEvent.contentOffset.x / width);
+    // An offset from before the window narrowed can lie past the last page.
+    const visibleIndex = Math.min(pages.length - 1, Math.round(event.nativeEvent.contentOffset.x / width));
     if (visibleIndex === visibleIndexRef.current) return;
     visibleIndexRef.current = visibleIndex;
     onChangePage(visibleIndex);
@@ -36,15 +38,11 @@ export function Pager({ pageIndex, onChangePage, children }) {
       onScroll={handleScroll}
       onContentSizeChange={() => scrollRef.current?.scrollTo({ x: pageIndex * width, animated: false })}
     >
-      {Children.toArray(children).map((page, index) => (
-        <ScrollView
-          key={page.key}
-          aria-hidden={index !== pageIndex}
-          style={[styles.page, { width }]}
-          contentContainerStyle={SCREEN_CONTENT_STYLE}
-        >
-          {page}
-        </ScrollView>
+      {pages.map((page, index) => (
+        // On a phone, View translates aria-hidden for screen readers and ScrollView does not.
+        <View key={page.key} aria-hidden={index !== pageIndex} style={[styles.page, { width }]}>
+          <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>{page}</ScrollView>
+        </View>
       ))}
     </ScrollView>
   );

@@ -1,10 +1,10 @@
+import checkMarkButton from '@iconify-icons/fluent-emoji-flat/check-mark-button';
+import eyes from '@iconify-icons/fluent-emoji-flat/eyes';
 import hamburger from '@iconify-icons/fluent-emoji-flat/hamburger';
 import spiralCalendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
 import takeoutBox from '@iconify-icons/fluent-emoji-flat/takeout-box';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EqualRow } from '@/components/Layout';
+import { IllustrationDisc } from '@/components/Illustration';
+import { RowCard } from '@/components/RowCard';
 import { useAppStore } from '@/context/StoreContext';
 import { useHistorySummary } from '@/hooks/useHistorySummary';
 import { OnboardingStep } from '../onboarding/OnboardingStep';
@@ -22,25 +22,26 @@ export function WholeHistoryScreen({ navigation }) {
     else navigation.replace('Estimate', { isForCheckIn: true });
   }
 
-  const footer = (
-    <EqualRow>
-      <Button label="There’s more" variant="outline" onPress={() => handleAnswer(false)} />
-      <Button label="That’s all" onPress={() => handleAnswer(true)} />
-    </EqualRow>
-  );
-
   return (
     <OnboardingStep
       scene={{ source: spiralCalendar, leftSource: takeoutBox, rightSource: hamburger }}
       title="Is that your whole history?"
-      message="It tells us what a day without delivery keeps in your pocket."
-      footer={footer}
+      message={describeOrders(summary)}
     >
-      <Card background="background">
-        <AppText variant="strong" align="center">
-          {describeOrders(summary)}
-        </AppText>
-      </Card>
+      <RowCard
+        background="background"
+        leading={<IllustrationDisc source={checkMarkButton} background="tintGreen" />}
+        title="That’s all"
+        subtitle="Use these for my daily spend"
+        onPress={() => handleAnswer(true)}
+      />
+      <RowCard
+        background="background"
+        leading={<IllustrationDisc source={eyes} background="tintPurple" />}
+        title="There’s more"
+        subtitle={hasDailySpend ? 'Keep my daily spend as it is' : 'Estimate my daily spend'}
+        onPress={() => handleAnswer(false)}
+      />
     </OnboardingStep>
   );
 }

@@ -1,4 +1,3 @@
-import { formatDateNear } from '@doughkeep/core/dates';
 import { formatCount } from '@doughkeep/core/text';
 import fire from '@iconify-icons/fluent-emoji-flat/fire';
 import moneyBag from '@iconify-icons/fluent-emoji-flat/money-bag';
@@ -14,6 +13,8 @@ import { useMoney } from '@/hooks/useMoney';
 import { CheckInCalendar } from './CheckInCalendar';
 import { StatTile } from './StatTile';
 
+const FIGURE_SIZE = 28;
+
 export function CalendarTab() {
   const navigation = useNavigation();
   const checkIns = useAppStore((state) => state.checkIns);
@@ -28,7 +29,7 @@ export function CalendarTab() {
           background="tintGreen"
           illustration={seedling}
           title="Make your first check-in"
-          subtitle="Each day without delivery turns green here."
+          subtitle="Clean days turn green here."
           onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
         />
       ) : (
@@ -38,18 +39,16 @@ export function CalendarTab() {
             background="tintOrange"
             label="Best streak"
             figure={formatCount(bestStreak.clean_days, 'day')}
-            detail={
-              bestStreak.started_on
-                ? `from ${formatDateNear(bestStreak.started_on, today, 'short')}`
-                : 'one “No” starts it'
-            }
+            figureSize={FIGURE_SIZE}
+            details={['without delivery']}
           />
           <StatTile
             illustration={moneyBag}
             background="tintGreen"
             label="Lifetime kept"
             figure={formatAmount(moneyKept)}
-            detail="over all streaks"
+            figureSize={FIGURE_SIZE}
+            details={['over all streaks']}
           />
         </EqualRow>
       )}

@@ -13,7 +13,7 @@ import { LegendRow } from './LegendRow';
 
 const DAY_STYLES = {
   clean: { background: 'primary', color: 'onPrimary', label: 'clean day' },
-  ordered: { background: 'peach', color: 'onBrand', label: 'ordered' },
+  ordered: { background: 'tintRed', color: 'danger', label: 'ordered' },
   unanswered: { background: 'surface', color: 'text', label: 'no check-in' },
   future: { background: 'background', color: 'textMuted', label: 'still to come' },
 };
@@ -60,13 +60,9 @@ export function CheckInCalendar({ checkIns, today }) {
         )}
       />
       <Column gap={8}>
-        <LegendRow
-          color={DAY_STYLES.clean.background}
-          label="Clean days"
-          value={monthCheckIns.length - orderDayCount}
-        />
-        <LegendRow color={DAY_STYLES.ordered.background} label="Days you ordered" value={orderDayCount} />
-        <LegendRow color="brand" label="Money kept" value={formatAmount(sumCreditedAmounts(monthCheckIns))} />
+        <LegendRow color="primary" label="Clean days" value={monthCheckIns.length - orderDayCount} />
+        <LegendRow color="danger" label="Days you ordered" value={orderDayCount} />
+        <LegendRow label="Money kept" value={formatAmount(sumCreditedAmounts(monthCheckIns))} />
       </Column>
     </Card>
   );

@@ -40,7 +40,7 @@ export function DailySpendCard() {
         {basis && <AppText variant="strong">{describeBasis(basis, formatAmount)}</AppText>}
         <AppText variant="caption">
           {dailySpend === null
-            ? 'Check-ins need it, and we don’t have your last 90 days of orders.'
+            ? 'Check-ins need it to count the money you keep.'
             : 'Every clean day keeps this much. It only changes when you import orders or redo the estimate.'}
         </AppText>
       </Column>

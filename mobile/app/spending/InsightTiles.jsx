@@ -6,46 +6,45 @@ import spiralCalendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
 import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
 import { EqualRow } from '@/components/Layout';
 import { useAppStore } from '@/context/StoreContext';
-import { useMoney } from '@/hooks/useMoney';
-import { joinDetails } from '../orders/OrderRow';
+import { useSumFormatter } from '@/hooks/useSumFormatter';
 import { StatTile } from './StatTile';
 
 /** The single-fact insights that have data, two per row. `background` overrides their pastel tints. */
 export function InsightTiles({ insights: { restaurants, times, busiestWeekday, largestOrder }, background }) {
   const today = useAppStore((state) => state.today);
-  const { formatAmount } = useMoney();
+  const formatSum = useSumFormatter();
   const [topRestaurant] = restaurants;
   const describeOrder = ({ restaurant, date }) =>
-    joinDetails(date && formatDateNear(date, today, 'short'), restaurant);
+    [restaurant, date && formatDateNear(date, today, 'short')].filter(Boolean);
 
   const tiles = [
     topRestaurant && {
       illustration: trophy,
       tint: 'tintOrange',
       label: 'Most ordered',
-      name: topRestaurant.name,
-      detail: formatCount(topRestaurant.orderCount, 'order'),
+      text: topRestaurant.name,
+      details: [formatCount(topRestaurant.orderCount, 'order'), formatSum(topRestaurant.total)],
     },
     times && {
       illustration: crescentMoon,
       tint: 'tintPurple',
       label: 'Latest night',
-      figure: formatTime(times.latestOrder.time),
-      detail: describeOrder(times.latestOrder),
+      text: formatTime(times.latestOrder.time),
+      details: describeOrder(times.latestOrder),
     },
     busiestWeekday && {
       illustration: spiralCalendar,
       tint: 'tintBlue',
       label: 'Hungriest day',
-      figure: busiestWeekday.name,
-      detail: formatCount(busiestWeekday.orderCount, 'order'),
+      text: busiestWeekday.name,
+      details: [formatCount(busiestWeekday.orderCount, 'order'), formatSum(busiestWeekday.total)],
     },
     largestOrder && {
       illustration: moneyWithWings,
       tint: 'tintGreen',
       label: 'Biggest order',
-      figure: formatAmount(largestOrder.total),
-      detail: describeOrder(largestOrder),
+      figure: formatSum(largestOrder.total),
+      details: describeOrder(largestOrder),
     },
   ].filter(Boolean);
   const rows = [tiles.slice(0, 2), tiles.slice(2)].filter((row) => row.length > 0);

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { ScrollView } from 'react-native';
+import { ChipRow } from '@/components/ChipRow';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
-import { SPACING } from '@/constants/theme';
 import { useHasSpending } from '@/hooks/useHasSpending';
 import { usePeriodSpending } from '@/hooks/usePeriodSpending';
 import { CuisinesCard } from './CuisinesCard';
@@ -14,45 +13,44 @@ import { RestaurantsCard } from './RestaurantsCard';
 import { SpendingActions } from './SpendingActions';
 import { TotalCard } from './TotalCard';
 
-const PERIOD_LABELS = { all: 'All time', year: 'This year', month: 'This month' };
+const PERIODS = [
+  { value: 'all', label: 'All time' },
+  { value: 'year', label: 'This year' },
+  { value: 'month', label: 'This month' },
+];
 
-export function InsightsTab() {
+function PeriodInsights() {
   const [period, setPeriod] = useState('all');
-  const hasSpending = useHasSpending();
   const { summary, insights, monthPages } = usePeriodSpending(period);
-
-  if (!hasSpending) {
-    return (
-      <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
-        <NoSpendingMessage />
-      </ScrollView>
-    );
-  }
+  const hasDatedOrders = monthPages.length > 0;
+  // An imported receipt would replace the estimated total, so only a total of orders invites one.
+  const isOrderTotal = summary.orderCount > 0 && summary.estimated === null;
 
   return (
-    <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.periods}
-        contentContainerStyle={styles.periodsContent}
-      >
-        {Object.entries(PERIOD_LABELS).map(([value, label]) => (
-          <Chip key={value} label={label} isSelected={value === period} onPress={() => setPeriod(value)} />
-        ))}
-      </ScrollView>
-      <TotalCard key={period} label={PERIOD_LABELS[period]} summary={summary} monthPages={monthPages} />
+    <>
+      {hasDatedOrders && <ChipRow options={PERIODS} value={period} onChange={setPeriod} />}
+      <TotalCard key={period} summary={summary} monthPages={monthPages} />
       {insights.cuisines.length > 0 && <CuisinesCard cuisines={insights.cuisines} />}
       <InsightTiles insights={insights} />
       {insights.restaurants.length > 1 && <RestaurantsCard restaurants={insights.restaurants} />}
-      {summary.orderCount > 0 && <FeesCard fees={insights.fees} />}
-      <DailySpendCard />
-      <SpendingActions />
-    </ScrollView>
+      {(insights.fees !== null || isOrderTotal) && <FeesCard fees={insights.fees} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  periods: { flexGrow: 0, marginHorizontal: -SPACING.page },
-  periodsContent: { gap: 6, paddingHorizontal: SPACING.page },
-});
+export function InsightsTab() {
+  const hasSpending = useHasSpending();
+  return (
+    <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
+      {hasSpending ? (
+        <>
+          <PeriodInsights />
+          <DailySpendCard />
+          <SpendingActions />
+        </>
+      ) : (
+        <NoSpendingMessage />
+      )}
+    </ScrollView>
+  );
+}

@@ -4,7 +4,7 @@ import { Row } from '@/components/Layout';
 import { RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
-/** One entry of a chart's legend: a dot in a theme `color` token, a label and a value. */
+/** One entry of a chart's legend: a dot in an optional theme `color` token, a label and a value. */
 export function LegendRow({ color, label, value }) {
   const { colors } = useTheme();
   return (

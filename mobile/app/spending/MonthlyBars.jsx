@@ -10,8 +10,8 @@ const CHART_HEIGHT = 164;
 const MIN_BAR_HEIGHT = 3;
 const BAR_RADIUS = 8;
 const LABEL_FONT_SIZE = 13;
-// A value label may overhang its bar into the gaps, so each character gets half of its font size.
-const LABEL_CHARACTER_WIDTH_RATIO = 0.52;
+// The approximate width of a label character, as a fraction of the font size.
+const LABEL_CHARACTER_WIDTH_RATIO = 0.59;
 
 function getBarColor({ isInPeriod, total }, peakTotal) {
   if (!isInPeriod) return 'border';

@@ -14,7 +14,7 @@ export function NoSpendingMessage() {
       leftSource={pizza}
       rightSource={takeoutBox}
       title="Nothing to add up yet"
-      message="Bring in your orders, or start with a rough figure."
+      message="Add your orders, or start with an estimate."
     >
       <Button label="Import screenshots" onPress={() => navigation.navigate('Import')} />
       <Button label="Quick estimate" variant="outline" onPress={() => navigation.navigate('Estimate')} />

@@ -45,7 +45,7 @@ export function OrderList({ sections, onSelectOrder }) {
         <StateMessage
           source={magnifyingGlass}
           title="No match"
-          message="Try a restaurant, a cuisine, a month or an amount."
+          message="Try a restaurant, cuisine, month or total."
         />
       }
       stickySectionHeadersEnabled

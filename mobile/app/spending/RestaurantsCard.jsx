@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Layout';
-import { RowText } from '@/components/RowText';
+import { Column, Row } from '@/components/Layout';
 import { getTint } from '@/constants/theme';
 import { useMoney } from '@/hooks/useMoney';
 
@@ -15,11 +14,18 @@ export function RestaurantsCard({ restaurants }) {
   return (
     <Card>
       <Heading>Top restaurants</Heading>
-      {restaurants.slice(0, TOP_RESTAURANT_COUNT).map(({ name, orderCount, total }, index) => (
+      {restaurants.slice(0, TOP_RESTAURANT_COUNT).map(({ name, orderCount, total, percent }, index) => (
         <Row key={name} accessible>
           <Badge label={index + 1} background={getTint(index)} style={styles.rank} />
-          <RowText title={name} subtitle={formatCount(orderCount, 'order')} />
-          <AppText variant="strong">{formatRoundedAmount(total)}</AppText>
+          <Column flex={1} gap={2}>
+            <AppText variant="strong" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {formatCount(orderCount, 'order')} · {formatRoundedAmount(total)}
+            </AppText>
+          </Column>
+          <AppText variant="strong">{percent}%</AppText>
         </Row>
       ))}
     </Card>

@@ -3,9 +3,21 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
 import { Illustration } from '@/components/Illustration';
+import { TEXT_STYLES } from '@/constants/theme';
 
-/** A half-width card for one fact: a `figure` that shrinks to one line, or a `name` that wraps. */
-export function StatTile({ illustration, background, label, figure, name, detail }) {
+/**
+ * A half-width card for one fact: a `figure` that shrinks to one line, or a `text` that wraps.
+ * Each of the `details` takes one line underneath.
+ */
+export function StatTile({
+  illustration,
+  background,
+  label,
+  figure,
+  figureSize = TEXT_STYLES.heading.fontSize,
+  text,
+  details,
+}) {
   return (
     <Card background={background} accessible style={styles.tile}>
       <Illustration source={illustration} size={32} style={styles.illustration} />
@@ -13,15 +25,17 @@ export function StatTile({ illustration, background, label, figure, name, detail
         {label}
       </AppText>
       {figure ? (
-        <Figure size={19}>{figure}</Figure>
+        <Figure size={figureSize}>{figure}</Figure>
       ) : (
         <AppText variant="heading" numberOfLines={2}>
-          {name}
+          {text}
         </AppText>
       )}
-      <AppText variant="caption" color="textMuted" numberOfLines={2}>
-        {detail}
-      </AppText>
+      {details.map((detail) => (
+        <AppText key={detail} variant="caption" color="textMuted" numberOfLines={1}>
+          {detail}
+        </AppText>
+      ))}
     </Card>
   );
 }

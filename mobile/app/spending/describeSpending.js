@@ -10,7 +10,7 @@ function describeDateRange({ firstDate, lastDate }) {
 
 export function describeOrders({ orderCount, dateRange }) {
   const countText = formatCount(orderCount, 'order');
-  return dateRange === null ? countText : `${countText}, ${describeDateRange(dateRange)}`;
+  return dateRange === null ? countText : `${countText}\n${describeDateRange(dateRange)}`;
 }
 
 /** Says what the total of a TotalSummary consists of. */
@@ -24,5 +24,5 @@ export function describeTotal(summary, { formatAmount, formatRoundedAmount }) {
 
 /** States the share among itemized orders, for a FeeSummary that is a lower bound. */
 export function describeItemizedShare({ itemizedPercent, itemizedCount }) {
-  return `It’s ${itemizedPercent}% on the ${formatCount(itemizedCount, 'order')} where we could see them.`;
+  return `It’s ${itemizedPercent}% on the ${formatCount(itemizedCount, 'order')} with a breakdown.`;
 }

@@ -6,97 +6,73 @@ import pizza from '@iconify-icons/fluent-emoji-flat/pizza';
 import { StyleSheet } from 'react-native';
 import { AmountField } from '@/components/AmountField';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
 import { IllustrationDisc } from '@/components/Illustration';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { TextField } from '@/components/TextField';
 import { useMoney } from '@/hooks/useMoney';
+import { useIsShortWindow } from '../useIsShortWindow';
 
-const QUANTITY_SUGGESTIONS = ['1', '2', '3', '5'].map((text) => ({ text, label: text }));
+const QUANTITY_SUGGESTIONS = ['1', '2', '3', '5'].map((text) => ({ value: text, label: text }));
 
-/** A field, given as the child, above chips that fill it in one tap. */
-function QuestionCard({ illustration, tint, suggestions, text, onSelect, children }) {
+/** A `Field` above chips that fill it. A short window omits the chips, so that all three questions fit. */
+function QuestionCard({ form, name, Field, illustration, tint, suggestions, ...fieldProps }) {
+  const isShortWindow = useIsShortWindow();
   return (
     <Card background="background" style={styles.card}>
       <Row>
         <IllustrationDisc source={illustration} size={56} background={tint} />
-        <Column flex={1}>{children}</Column>
+        <Field control={form.control} name={name} style={styles.field} {...fieldProps} />
       </Row>
-      <Row gap={6} wrap>
-        {suggestions.map((suggestion) => (
-          <Column key={suggestion.text} style={styles.suggestion}>
-            <Chip
-              label={suggestion.label}
-              isSelected={suggestion.text === text}
-              onPress={() => onSelect(suggestion.text)}
-            />
-          </Column>
-        ))}
-      </Row>
+      {!isShortWindow && (
+        <ChipRow
+          options={suggestions}
+          value={form.texts[name]}
+          onChange={(text) => form.setText(name, text)}
+        />
+      )}
     </Card>
   );
 }
 
-/** The three questions. `onSelect(name, text)` reports a pressed suggestion. */
-export function EstimateFields({ control, texts, onSelect }) {
+/** The three questions of `form`, the result of useEstimateForm. */
+export function EstimateFields({ form }) {
   const { currency, formatCompactAmount } = useMoney();
   const amountSuggestions = listAverageOrderSuggestions(currency).map((amount) => ({
-    text: formatAmountInput(amount, currency),
+    value: formatAmountInput(amount, currency),
     label: formatCompactAmount(amount),
   }));
+  const quantityProps = { form, Field: TextField, inputMode: 'decimal', suggestions: QUANTITY_SUGGESTIONS };
+  const amountProps = { form, Field: AmountField, currency, suggestions: amountSuggestions };
 
   return (
     <>
       <QuestionCard
+        name="orders_per_week"
+        label="Orders a week"
         illustration={motorScooter}
         tint="tintBlue"
-        suggestions={QUANTITY_SUGGESTIONS}
-        text={texts.orders_per_week}
-        onSelect={(text) => onSelect('orders_per_week', text)}
-      >
-        <TextField
-          control={control}
-          name="orders_per_week"
-          label="Orders a week"
-          placeholder="0"
-          inputMode="decimal"
-        />
-      </QuestionCard>
+        {...quantityProps}
+      />
       <QuestionCard
+        name="avg_order"
+        label="Average order"
         illustration={pizza}
         tint="tintOrange"
-        suggestions={amountSuggestions}
-        text={texts.avg_order}
-        onSelect={(text) => onSelect('avg_order', text)}
-      >
-        <AmountField
-          control={control}
-          name="avg_order"
-          label="Average order"
-          placeholder="0"
-          currency={currency}
-        />
-      </QuestionCard>
+        {...amountProps}
+      />
       <QuestionCard
+        name="years"
+        label="Years ordering"
         illustration={hourglass}
         tint="tintPurple"
-        suggestions={QUANTITY_SUGGESTIONS}
-        text={texts.years}
-        onSelect={(text) => onSelect('years', text)}
-      >
-        <TextField
-          control={control}
-          name="years"
-          label="Years ordering"
-          placeholder="0"
-          inputMode="decimal"
-        />
-      </QuestionCard>
+        {...quantityProps}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 8, padding: 12 },
-  suggestion: { flexGrow: 1 },
+  field: { flex: 1 },
 });

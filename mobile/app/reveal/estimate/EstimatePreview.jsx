@@ -1,11 +1,13 @@
 import { calculateEstimatedDailySpend } from '@doughkeep/core/dailySpend';
 import { calculateEstimateTotal, calculateYearlySpend } from '@doughkeep/core/estimate';
+import { CURRENCIES } from '@doughkeep/core/money';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
 import { SPACING } from '@/constants/theme';
 import { useMoney } from '@/hooks/useMoney';
+import { useSumFormatter } from '@/hooks/useSumFormatter';
 import { useIsShortWindow } from '../useIsShortWindow';
 
 // The card does not scroll, so larger text would leave no room for a field above the keyboard.
@@ -13,11 +15,10 @@ const MAX_FONT_SCALE = 1.2;
 
 /** The live result: the total, or the daily spend when a check-in needs it. */
 export function EstimatePreview({ estimate, isForCheckIn }) {
-  const { formatAmount, formatRoundedAmount } = useMoney();
+  const { currency, formatRoundedAmount } = useMoney();
+  const formatSum = useSumFormatter();
   const isShortWindow = useIsShortWindow();
-  const figureText = isForCheckIn
-    ? formatAmount(estimate ? calculateEstimatedDailySpend(estimate) : 0)
-    : formatRoundedAmount(estimate ? calculateEstimateTotal(estimate) : 0);
+  const calculateResult = isForCheckIn ? calculateEstimatedDailySpend : calculateEstimateTotal;
 
   return (
     <Card
@@ -34,7 +35,7 @@ export function EstimatePreview({ estimate, isForCheckIn }) {
         {isForCheckIn ? 'A day without delivery keeps' : 'You’ve spent about'}
       </AppText>
       <Figure size={isShortWindow ? 28 : 52} color="brand" align="center">
-        {figureText}
+        {estimate ? formatSum(calculateResult(estimate)) : `${CURRENCIES[currency].symbol}???`}
       </Figure>
       <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {estimate

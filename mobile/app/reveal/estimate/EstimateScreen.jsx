@@ -14,14 +14,12 @@ import { EstimatePreview } from './EstimatePreview';
 export function EstimateScreen({ navigation, route }) {
   const isForCheckIn = route.params?.isForCheckIn ?? false;
   const openReveal = useOpenReveal();
-  const { control, texts, setText, draftEstimate, hasUnsavedChanges, submitEstimate } = useEstimateForm({
-    onSaved: handleSaved,
-  });
+  const form = useEstimateForm({ onSaved: handleSaved });
   const [blockedAction, setBlockedAction] = useState(null);
   // handleSaved navigates before the next render could switch the guard off.
   const isSavedRef = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+  usePreventRemove(form.hasUnsavedChanges, ({ data: { action } }) => {
     if (isSavedRef.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });
@@ -36,19 +34,26 @@ export function EstimateScreen({ navigation, route }) {
     }
   }
 
+  function handleDiscard() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
   const header = (
     <>
       <ScreenHeader title="Quick estimate" buttonBackground="track" onBack={navigation.goBack} />
-      <EstimatePreview estimate={draftEstimate} isForCheckIn={isForCheckIn} />
+      <EstimatePreview estimate={form.draftEstimate} isForCheckIn={isForCheckIn} />
     </>
   );
 
   return (
     <BrandScreen
       header={header}
-      footer={<Button label={isForCheckIn ? 'Save estimate' : 'Reveal my total'} onPress={submitEstimate} />}
+      footer={
+        <Button label={isForCheckIn ? 'Save estimate' : 'Reveal my total'} onPress={form.submitEstimate} />
+      }
     >
-      <EstimateFields control={control} texts={texts} onSelect={setText} />
+      <EstimateFields form={form} />
       {blockedAction && (
         <ConfirmSheet
           title="Leave the estimate?"
@@ -56,10 +61,7 @@ export function EstimateScreen({ navigation, route }) {
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           isDestructive
-          onConfirm={() => {
-            setBlockedAction(null);
-            navigation.dispatch(blockedAction);
-          }}
+          onConfirm={handleDiscard}
           onClose={() => setBlockedAction(null)}
         />
       )}

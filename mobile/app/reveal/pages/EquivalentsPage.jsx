@@ -55,6 +55,6 @@ export function EquivalentsPage({ reveal: { totalText, equivalents }, isReached 
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-  shortCard: { padding: 8 },
+  shortCard: { padding: 6 },
   illustration: { borderRadius: RADII.field },
 });

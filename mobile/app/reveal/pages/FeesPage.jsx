@@ -7,20 +7,24 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Layout';
-import { useMoney } from '@/hooks/useMoney';
+import { useSumFormatter } from '@/hooks/useSumFormatter';
 import { describeItemizedShare } from '../../spending/describeSpending';
 import { FeeBreakdown } from '../../spending/FeeBreakdown';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { PageHeadline, PageTitle, ScenePage } from './PageLayouts';
 import { SlideIn } from './SlideIn';
 
-function UnknownFeesPage() {
+const KNOWN_FEES_SCENE = { source: moneyWithWings, leftSource: receipt, rightSource: coin };
+const UNKNOWN_FEES_SCENE = { ...KNOWN_FEES_SCENE, source: magnifyingGlass };
+
+function UnknownFeesPage({ isEstimated }) {
   const navigation = useNavigation();
   return (
-    <ScenePage scene={{ source: magnifyingGlass, leftSource: receipt, rightSource: coin }}>
+    <ScenePage scene={UNKNOWN_FEES_SCENE}>
       <Column gap={8}>
-        <PageTitle align="center">How much of it wasn’t even food?</PageTitle>
+        <PageTitle align="center">{'How much of it\nwasn’t even food?'}</PageTitle>
         <AppText align="center">
-          Fees and tips hide on receipts. Add a screenshot of one and we’ll show you their share.
+          Fees and tips hide on receipts. Screenshot one and we’ll show you their share.
         </AppText>
       </Column>
       <Column align="center">
@@ -30,18 +34,24 @@ function UnknownFeesPage() {
           variant="tonal"
           onPress={() => navigation.navigate('Import')}
         />
+        {isEstimated && (
+          <AppText variant="caption" align="center">
+            Imported orders replace your estimated total.
+          </AppText>
+        )}
       </Column>
     </ScenePage>
   );
 }
 
 export function FeesPage({ reveal: { summary, insights }, isReached }) {
-  const { formatAmount } = useMoney();
+  const formatSum = useSumFormatter();
+  const isShortWindow = useIsShortWindow();
   const { fees } = insights;
-  if (fees === null) return <UnknownFeesPage />;
+  if (fees === null) return <UnknownFeesPage isEstimated={summary.estimated !== null} />;
 
   return (
-    <ScenePage scene={{ source: moneyWithWings, leftSource: receipt, rightSource: coin }}>
+    <ScenePage scene={isShortWindow ? null : KNOWN_FEES_SCENE}>
       <PageHeadline
         lead={fees.isLowerBound ? 'Fees and tips took at least' : 'Fees and tips took'}
         figure={`${fees.percent}%`}
@@ -52,7 +62,7 @@ export function FeesPage({ reveal: { summary, insights }, isReached }) {
           <AppText variant="heading">
             {fees.isLowerBound
               ? describeItemizedShare(fees)
-              : `That’s ${formatAmount(fees.amount)} you never got to eat.`}
+              : `That’s ${formatSum(fees.amount)} you couldn’t eat.`}
           </AppText>
           <FeeBreakdown fees={fees} />
         </Card>

@@ -35,7 +35,7 @@ function TopCuisinesCard({ cuisines }) {
 export function InsightsPage({ reveal: { insights }, isReached }) {
   return (
     <>
-      <PageTitle>{'Turns out you\nhave a type'}</PageTitle>
+      <PageTitle>You have a type</PageTitle>
       {insights.cuisines.length > 0 && (
         <SlideIn isVisible={isReached}>
           <TopCuisinesCard cuisines={insights.cuisines} />

@@ -5,12 +5,12 @@ import { IllustrationScene } from '@/components/IllustrationScene';
 import { Column } from '@/components/Layout';
 import { useIsShortWindow } from '../useIsShortWindow';
 
-/** A vertically centered page under an illustration. `scene` holds IllustrationScene's props. */
+/** A vertically centered page under an optional illustration. `scene` holds IllustrationScene's props. */
 export function ScenePage({ scene, children }) {
   const isShortWindow = useIsShortWindow();
   return (
     <Column gap={isShortWindow ? 10 : 28} justify="center" style={styles.page}>
-      <IllustrationScene {...scene} />
+      {scene && <IllustrationScene {...scene} />}
       {children}
     </Column>
   );
@@ -24,7 +24,12 @@ export function PageTitle(headingProps) {
 export function PageHeadline({ lead, figure, finalFigure = figure, caption }) {
   const isShortWindow = useIsShortWindow();
   return (
-    <Column gap={0} accessible role="heading" aria-label={`${lead} ${finalFigure} ${caption}`}>
+    <Column
+      gap={0}
+      accessible
+      role="heading"
+      aria-label={`${lead} ${finalFigure} ${caption.replace('\n', ', ')}`}
+    >
       <AppText variant="button" align="center">
         {lead}
       </AppText>
