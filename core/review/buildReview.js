@@ -59,6 +59,7 @@ function summarizeReview(rows, updates, storedOrderCount) {
     duplicateCount: countExclusions('duplicate', 'already_saved'),
     cancelledCount: countExclusions('cancelled'),
     unresolvedCount: countExclusions('foreign_currency', 'missing_total'),
+    replacedCount: countedRows.length - addedCount,
     updatedCount: updates.length,
     updatedAmount: sumAmounts(updates.map(({ previous, next }) => next.total - previous.total)),
     excessCount: Math.max(0, addedCount - capacity),

@@ -12,9 +12,14 @@ function sortNewestFirst(rows) {
     .map(({ row }) => row);
 }
 
+function moveToFront(rows, isImportant) {
+  return [...rows.filter(isImportant), ...rows.filter((row) => !isImportant(row))];
+}
+
 /**
  * Splits the rows of a review into those that need the user's attention, those that are left out by
- * default, and the rest by month. Each group runs newest first; the month of undated rows is null.
+ * default, and the rest by month. Each group runs newest first, except that uncounted flagged rows and
+ * left-out manual entries come first. The month of undated rows is null.
  * `acceptableRows` are the flagged rows that can be accepted together, without any input.
  */
 export function groupReviewRows(rows) {
@@ -26,11 +31,11 @@ export function groupReviewRows(rows) {
   );
   const flaggedRows = sortedRows.filter((row) => getRowFlag(row) !== null && !isLeftOut(row));
   return {
-    flaggedRows,
+    flaggedRows: moveToFront(flaggedRows, (row) => row.exclusion !== null),
     acceptableRows: flaggedRows.filter(
       (row) => row.order.total !== null && getRowFlag(row) !== 'replaces_check_in',
     ),
-    leftOutRows: sortedRows.filter(isLeftOut),
+    leftOutRows: moveToFront(sortedRows.filter(isLeftOut), ({ order }) => order.document_id === null),
     months: [...rowsByMonth].map(([month, monthRows]) => ({
       month: month || null,
       rows: monthRows,

@@ -1,4 +1,4 @@
-import { groupByKey, memoizeFunction } from '../collections/index.js';
+import { groupByKey } from '../collections/index.js';
 import { MATCH_RULES } from './matchRules.js';
 import { getRestaurantKey } from './restaurantKey.js';
 
@@ -9,7 +9,8 @@ const UNCERTAIN_NAME_WARNINGS = ['cut_off', 'low_confidence'];
 const UNCERTAIN_TOTAL_WARNINGS = ['ambiguous_total', 'sum_mismatch'];
 const TRUNCATED_NAME_PATTERN = /(…|\.\.\.)$/;
 
-function createSignature(order, name) {
+function createSignature(order) {
+  const name = order.restaurant && getRestaurantKey(order.restaurant);
   const { warnings = [], foreign_amount: foreignAmount = null } = order;
   return {
     order,
@@ -29,11 +30,6 @@ function createSignature(order, name) {
       foreignAmount !== null ||
       warnings.some((warning) => UNCERTAIN_TOTAL_WARNINGS.includes(warning)),
   };
-}
-
-function createSignatures(orders) {
-  const getName = memoizeFunction((restaurant) => restaurant && getRestaurantKey(restaurant));
-  return orders.map((order) => createSignature(order, getName(order.restaurant)));
 }
 
 /** Every rule needs an equal id, date or total, so the other known orders need no signature. */
@@ -73,8 +69,8 @@ function pairByRule(draftSignatures, knownSignatures, { getKey, isMatch }) {
 export function matchOrders(drafts, knownOrders) {
   const matches = new Map();
   const matchedOrders = new Set();
-  let draftSignatures = createSignatures(drafts);
-  let knownSignatures = createSignatures(selectComparableOrders(knownOrders, drafts));
+  let draftSignatures = drafts.map(createSignature);
+  let knownSignatures = selectComparableOrders(knownOrders, drafts).map(createSignature);
 
   for (const rule of MATCH_RULES) {
     if (draftSignatures.length === 0 || knownSignatures.length === 0) break;

@@ -12,8 +12,16 @@ function toDateNumber(date) {
   return Number(date.replaceAll('-', ''));
 }
 
-function getYearlessKey({ restaurant, date, total }) {
-  return `${getRestaurantKey(restaurant)}|${date.slice(5)}|${total}`;
+function getMonthAndDay({ date }) {
+  return date.slice(5);
+}
+
+/** Compares two orders of one month and day. An export can omit fees, so its total may differ. */
+function isSameRow(order, other) {
+  return (
+    (order.total === other.total || other.source === 'file') &&
+    getRestaurantKey(order.restaurant) === getRestaurantKey(other.restaurant)
+  );
 }
 
 function getListId(order) {
@@ -35,9 +43,14 @@ function createList(id, orders) {
 
 /**
  * A usual order can recur on the same day of another year. In a true overlap, most rows of `list` that
- * fall within the dates of `otherList` are in it.
+ * fall within the dates of the other list are in it, and a single shared row has an equal total.
  */
-function isTrueOverlap(list, otherList, yearOffset, sharedOrders) {
+function isTrueOverlap(list, matches) {
+  const { otherList, yearOffset } = matches[0];
+  const sharedOrders = new Set(matches.map(({ order }) => order));
+  if (sharedOrders.size === 1 && matches.every(({ order, other }) => order.total !== other.total))
+    return false;
+
   const unsharedOrders = list.orders.filter((order) => {
     const dateNumber = toDateNumber(order.date) + yearOffset * YEAR_UNIT;
     return !sharedOrders.has(order) && dateNumber > otherList.start && dateNumber < otherList.end;
@@ -45,27 +58,26 @@ function isTrueOverlap(list, otherList, yearOffset, sharedOrders) {
   return sharedOrders.size > unsharedOrders.length;
 }
 
-/** Returns the overlaps of `list` with other lists, those with the most shared rows last. */
-function findOverlaps(list, lists, ordersByKey) {
+/** Returns `{otherList, yearOffset}` for each overlap of `list`; the largest, then the latest, comes last. */
+function findOverlaps(list, lists, ordersByDay) {
   const matches = list.orders.flatMap((order) =>
-    ordersByKey.get(getYearlessKey(order)).map((other) => ({
-      order,
-      otherList: lists.get(getListId(other)),
-      yearOffset: (toDateNumber(other.date) - toDateNumber(order.date)) / YEAR_UNIT,
-    })),
+    ordersByDay
+      .get(getMonthAndDay(order))
+      .filter((other) => isSameRow(order, other))
+      .map((other) => ({
+        order,
+        other,
+        otherList: lists.get(getListId(other)),
+        yearOffset: (toDateNumber(other.date) - toDateNumber(order.date)) / YEAR_UNIT,
+      })),
   );
   const matchGroups = groupByKey(matches, ({ otherList, yearOffset }) =>
     otherList === list ? null : `${otherList.id}|${yearOffset}`,
   );
   return [...matchGroups.values()]
-    .map((group) => ({ ...group[0], sharedOrders: new Set(group.map(({ order }) => order)) }))
-    .filter(({ otherList, yearOffset, sharedOrders }) =>
-      isTrueOverlap(list, otherList, yearOffset, sharedOrders),
-    )
-    .sort(
-      (first, second) =>
-        first.sharedOrders.size - second.sharedOrders.size || first.yearOffset - second.yearOffset,
-    );
+    .filter((group) => isTrueOverlap(list, group))
+    .sort((first, second) => first.length - second.length || first[0].yearOffset - second[0].yearOffset)
+    .map((group) => group[0]);
 }
 
 /** Returns the linked lists by id. The id of a list with inferred years is its `document_id`. */
@@ -76,15 +88,11 @@ export function linkLists(orders) {
   const lists = new Map(
     [...groupByKey(completeOrders, getListId)].map(([id, listOrders]) => [id, createList(id, listOrders)]),
   );
-  const inferredLists = [...lists.values()].filter((list) => list.isYearInferred);
-  const inferredTotals = new Set(inferredLists.flatMap((list) => list.orders.map((order) => order.total)));
-  const ordersByKey = groupByKey(
-    completeOrders.filter((order) => inferredTotals.has(order.total)),
-    getYearlessKey,
-  );
+  const ordersByDay = groupByKey(completeOrders, getMonthAndDay);
 
-  for (const list of inferredLists) {
-    for (const { otherList, yearOffset } of findOverlaps(list, lists, ordersByKey)) {
+  for (const list of lists.values()) {
+    if (!list.isYearInferred) continue;
+    for (const { otherList, yearOffset } of findOverlaps(list, lists, ordersByDay)) {
       list.links.set(otherList, yearOffset);
       otherList.links.set(list, -yearOffset);
     }

@@ -47,6 +47,18 @@ test('carryYears ignores one equal order a year earlier when the rows around it 
   assert.deepEqual(carryYears(drafts, storedOrders), drafts);
 });
 
+test('carryYears takes the year of a file that shares several rows with lower totals', () => {
+  const storedOrders = ['2023-11-11', '2023-09-09'].map((date) =>
+    createStoredOrder({ date, source: 'file', total: 2400 }),
+  );
+  assert.deepEqual(listYears(carryYears(createDrafts(OLDEST_IMAGE), storedOrders)), [2023, 2023]);
+});
+
+test('carryYears ignores a file that shares one row with a different total', () => {
+  const storedOrders = [createStoredOrder({ date: '2023-11-11', source: 'file', total: 2400 })];
+  assert.deepEqual(listYears(carryYears(createDrafts(OLDEST_IMAGE), storedOrders)), [2026, 2026]);
+});
+
 test('carryYears never moves an image later than the reader assumed', () => {
   const drafts = createDrafts(NEWEST_IMAGE);
   assert.deepEqual(carryYears(drafts, [createStoredOrder({ date: '2026-12-20' })]), drafts);

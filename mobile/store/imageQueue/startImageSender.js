@@ -2,7 +2,7 @@
 import { REQUEST_KINDS } from './requestKinds';
 import { selectWaitReason } from './selectors';
 
-const MAX_CONCURRENT_IMAGE_COUNT = 3;
+export const MAX_CONCURRENT_IMAGE_COUNT = 3;
 const MAX_ATTEMPT_COUNT = 5;
 // The backend's rate limit window. A longer Retry-After, such as a daily cap, is reported as a failure.
 const MAX_RETRY_AFTER_SECONDS = 600;

@@ -20,6 +20,14 @@ import {
 import { z } from 'zod';
 import { readOrderFiles } from './readOrderFiles';
 
+/** Screenshots that are still queued remain, and become the next import. */
+function clearReviewedFields({ imageRequests }) {
+  return {
+    draftOrders: [],
+    imageRequests: imageRequests.filter(({ kind, status }) => kind !== 'screenshot' || status === 'queued'),
+  };
+}
+
 function createActions({ set, get, services: { device, ids } }) {
   function changeDrafts(getNewDrafts, ...changeArguments) {
     set(({ draftOrders }) => ({ draftOrders: getNewDrafts(draftOrders, ...changeArguments) }));
@@ -29,7 +37,7 @@ function createActions({ set, get, services: { device, ids } }) {
     /**
      * Adds the orders of export files, or none when the files alone pass MAX_ORDER_COUNT.
      *
-     * @returns {Promise<{orderCount: number, isOverLimit: boolean, failures: object[]}>}
+     * @returns {Promise<{orderCount: number, isOverLimit: boolean, omitsFees: boolean, failures: object[]}>}
      */
     async importFiles(pickedFiles) {
       const { profile, locale } = get();
@@ -52,7 +60,8 @@ function createActions({ set, get, services: { device, ids } }) {
           carryYears([...drafts, ...createDraftOrders(orders, draftOptions)], get().orders),
         );
       }
-      return { orderCount: orders.length, isOverLimit, failures };
+      const omitsFees = orders.some((order) => order.service === 'doordash');
+      return { orderCount: orders.length, isOverLimit, omitsFees, failures };
     },
 
     addDraftOrder(fields) {
@@ -65,18 +74,15 @@ function createActions({ set, get, services: { device, ids } }) {
     deleteReviewRow: (review, row) => changeDrafts(deleteRow, review, row),
     shiftImageYear: (documentId, yearCount) => changeDrafts(shiftImageYear, documentId, yearCount),
 
-    /** Stores the counted orders. Screenshots that are still queued remain, and become the next import. */
     confirmImport() {
-      const { draftOrders, imageRequests, orders, refreshDailySpend } = get();
-      set({
-        orders: applyReview(buildReview(draftOrders, orders), orders, ids.createId()),
-        draftOrders: [],
-        imageRequests: imageRequests.filter(
-          ({ kind, status }) => kind !== 'screenshot' || status === 'queued',
-        ),
-      });
+      const { draftOrders, orders, refreshDailySpend } = get();
+      const newOrders = applyReview(buildReview(draftOrders, orders), orders, ids.createId());
+      set({ ...clearReviewedFields(get()), orders: newOrders });
       refreshDailySpend();
     },
+
+    /** Ends an import that has nothing to store. */
+    closeImport: () => set(clearReviewedFields),
 
     discardImport() {
       set({

@@ -25,8 +25,8 @@ export function ExportGuide() {
       <Card background="accent">
         <Row>
           <Column flex={1} gap={8}>
-            <Heading variant="title">Every order, in one go</Heading>
-            <Badge illustration={locked} label="Stays on your phone" />
+            <Heading variant="title">{'Every order,\nin one go'}</Heading>
+            <Badge illustration={locked} label="Never uploaded" />
           </Column>
           <IllustrationDisc source={openFileFolder} size={72} />
         </Row>

@@ -12,8 +12,8 @@ export function FileImportScreen({ navigation }) {
   const importFiles = useAppStore((state) => state.importFiles);
   const [failedOutcome, setFailedOutcome] = useState(null);
 
-  function openReview() {
-    navigation.replace('Review');
+  function openReview({ omitsFees }) {
+    navigation.replace('Review', { omitsFees });
   }
 
   async function handlePick() {
@@ -21,7 +21,7 @@ export function FileImportScreen({ navigation }) {
     if (files.length === 0) return;
     const outcome = await importFiles(files);
     if (outcome.isOverLimit || outcome.failures.length > 0) setFailedOutcome(outcome);
-    else openReview();
+    else if (navigation.isFocused()) openReview(outcome);
   }
 
   const header = <ScreenHeader title="History file" onBack={navigation.goBack} />;
@@ -36,7 +36,7 @@ export function FileImportScreen({ navigation }) {
 
   const footer =
     failedOutcome.orderCount > 0 && !failedOutcome.isOverLimit ? (
-      <Button label="Check orders" onPress={openReview} />
+      <Button label="Continue" onPress={() => openReview(failedOutcome)} />
     ) : (
       <Button label="Try another file" onPress={() => setFailedOutcome(null)} />
     );

@@ -5,6 +5,7 @@ import openFileFolder from '@iconify-icons/fluent-emoji-flat/open-file-folder';
 import pageFacingUp from '@iconify-icons/fluent-emoji-flat/page-facing-up';
 import questionMark from '@iconify-icons/fluent-emoji-flat/red-question-mark';
 import { AppText } from '@/components/AppText';
+import { Column } from '@/components/Layout';
 import { RowCard } from '@/components/RowCard';
 import { StateMessage } from '@/components/StateMessage';
 import { describeFileFailure } from './describeFileFailure';
@@ -21,24 +22,28 @@ function describeOutcome({ orderCount, isOverLimit }) {
   if (orderCount === 0) return { title: 'No orders found', message: 'Here’s what got in the way.' };
   return {
     title: `Found ${formatCount(orderCount, 'order')}`,
-    message: 'There were some parts we couldn’t read.',
+    message: 'Some parts couldn’t be read.',
   };
 }
 
 /** Explains an `outcome` of the importFiles action that has failures or was refused. */
 export function FileProblems({ outcome }) {
   const fileFailures = outcome.failures.filter((failure) => failure.line_number === null);
-  const lineFailures = outcome.failures.filter((failure) => failure.line_number !== null);
+  const lineFailures = outcome.failures
+    .filter((failure) => failure.line_number !== null)
+    .sort((first, second) => first.line_number - second.line_number);
   const unlistedCount = lineFailures.length - MAX_LISTED_LINE_COUNT;
 
   return (
     <>
-      <StateMessage
-        source={faceWithMonocle}
-        leftSource={openFileFolder}
-        rightSource={questionMark}
-        {...describeOutcome(outcome)}
-      />
+      <Column>
+        <StateMessage
+          source={faceWithMonocle}
+          leftSource={openFileFolder}
+          rightSource={questionMark}
+          {...describeOutcome(outcome)}
+        />
+      </Column>
       {[...fileFailures, ...lineFailures.slice(0, MAX_LISTED_LINE_COUNT)].map((failure, failureIndex) => (
         <RowCard
           key={failureIndex}

@@ -15,11 +15,11 @@ const DESCRIBERS = {
   missing_column: ({ column }) => `Its “${column}” column is missing. Choose the original download.`,
   missing_order_details: () =>
     'It only has restaurant names. Choose it together with eats_order_details.csv.',
-  invalid_row: () => 'This line isn’t a whole order, so it was skipped.',
-  invalid_amount: ({ value }) => `“${value}” isn’t an amount. You can fill it in next.`,
-  invalid_date: ({ value }) => `“${value}” isn’t a date or time. You can fill it in next.`,
+  invalid_row: ({ value }) => `“${value}” isn’t a whole order, so we skipped it.`,
+  invalid_amount: ({ value }) => `“${value}” isn’t an amount. You can fill it in on the next screen.`,
+  invalid_date: ({ value }) => `“${value}” isn’t a date or time. You can fill it in on the next screen.`,
   unsupported_currency: ({ value }) =>
-    `We have no exchange rate for ${value}. You can enter the amount next.`,
+    `We have no exchange rate for ${value}. You can enter the amount on the next screen.`,
   unknown_status: ({ value }) => `It’s marked “${value}”, so it’s left out unless you count it.`,
 };
 

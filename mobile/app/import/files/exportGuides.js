@@ -1,3 +1,6 @@
+export const DOORDASH_WARNING =
+  'DoorDash’s file leaves out fees, tax and tips, so you really paid more. Add screenshots too and we’ll fill in the full amounts.';
+
 const PICK_STEP = { title: 'Choose the file here', subtitle: 'The ZIP works as it is. No need to open it.' };
 
 /** How to obtain each kind of history file. */
@@ -15,12 +18,11 @@ export const EXPORT_GUIDES = [
     label: 'DoorDash',
     url: 'https://www.doordash.com/consumer/privacy/manage_account',
     steps: [
-      { title: 'Ask DoorDash for your data', subtitle: 'Go to Account, Manage Account, Request Archive.' },
-      { title: 'Wait until it’s ready', subtitle: 'Then go back and save the archive to this phone.' },
+      { title: 'Ask DoorDash for your data', subtitle: 'In Manage Account, tap Request Archive.' },
+      { title: 'Wait until it’s ready', subtitle: 'Then save the archive to this phone.' },
       PICK_STEP,
     ],
-    warning:
-      'DoorDash’s file leaves out fees, tax and tips, so you really paid more. Add screenshots too and we’ll fill in the full amounts.',
+    warning: DOORDASH_WARNING,
   },
   {
     label: 'Doughkeep',

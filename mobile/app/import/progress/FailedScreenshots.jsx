@@ -49,7 +49,7 @@ export function FailedScreenshots({ progress }) {
           leftSource={framedPicture}
           rightSource={questionMark}
           title={describeProgress(progress).title}
-          message={hasDrafts ? 'Everything else is ready for you to check.' : 'Here’s what got in the way.'}
+          message={hasDrafts ? 'The rest is ready to check.' : 'Here’s what got in the way.'}
         />
       </Column>
       {failedRequests.map((request) => (

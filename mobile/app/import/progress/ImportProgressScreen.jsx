@@ -54,7 +54,7 @@ export function ImportProgressScreen({ navigation }) {
         />
       )}
       {hasDrafts && status !== 'reading' && (
-        <Button label="Check orders" onPress={() => navigation.replace('Review')} />
+        <Button label="Continue" onPress={() => navigation.replace('Review')} />
       )}
     </EqualRow>
   );

@@ -1,8 +1,8 @@
 import { formatCount } from '@doughkeep/core/text';
-import cloud from '@iconify-icons/fluent-emoji-flat/cloud';
 import hourglass from '@iconify-icons/fluent-emoji-flat/hourglass-not-done';
 import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
 import receipt from '@iconify-icons/fluent-emoji-flat/receipt';
+import satelliteAntenna from '@iconify-icons/fluent-emoji-flat/satellite-antenna';
 import takeoutBox from '@iconify-icons/fluent-emoji-flat/takeout-box';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -16,7 +16,7 @@ import { ScreenshotGrid } from './ScreenshotGrid';
 const READING_SCENE = { source: magnifyingGlass, message: 'Counting every last spring roll.' };
 const WAIT_SCENES = {
   offline: {
-    source: cloud,
+    source: satelliteAntenna,
     message: 'Your screenshots are safe on this phone. We’ll start as soon as you’re back.',
   },
   busy: {
@@ -28,7 +28,7 @@ const WAIT_SCENES = {
 /** Shows `progress`, the result of useImportProgress, while screenshots are queued. */
 export function ReadingProgress({ progress }) {
   const { review } = useReview();
-  const { requests, queuedCount, waitReason } = progress;
+  const { requests, activeRequests, queuedCount, waitReason } = progress;
   const finishedCount = requests.length - queuedCount;
 
   return (
@@ -49,7 +49,7 @@ export function ReadingProgress({ progress }) {
         </Row>
         <ProgressBar label="Screenshots read" color="primary" progress={finishedCount / requests.length} />
       </Card>
-      <ScreenshotGrid requests={requests} isWaiting={waitReason !== null} />
+      <ScreenshotGrid requests={requests} activeRequests={activeRequests} />
     </>
   );
 }

@@ -6,8 +6,8 @@ import { useTheme } from '@/context/ThemeContext';
 import { ScreenshotThumbnail } from '../ScreenshotThumbnail';
 
 const MARKERS = {
-  waiting: { label: 'waiting', icon: 'time-outline', background: 'surface', color: 'text' },
-  queued: { label: 'reading', background: 'brand', color: 'onBrand' },
+  queued: { label: 'waiting', icon: 'time-outline', background: 'surface', color: 'text' },
+  active: { label: 'reading', background: 'brand', color: 'onBrand' },
   done: { label: 'read', icon: 'checkmark', background: 'success', color: 'onPrimary' },
   failed: { label: 'not read', icon: 'alert', background: 'danger', color: 'onPrimary' },
 };
@@ -28,15 +28,15 @@ function ScreenshotTile({ requestId, number, marker: { label, icon, background, 
 }
 
 /** The screenshots of an import, each marked with its progress. */
-export function ScreenshotGrid({ requests, isWaiting }) {
+export function ScreenshotGrid({ requests, activeRequests }) {
   return (
     <Row gap={0} wrap style={styles.grid}>
-      {requests.map(({ id, status }, requestIndex) => (
+      {requests.map((request, requestIndex) => (
         <ScreenshotTile
-          key={id}
-          requestId={id}
+          key={request.id}
+          requestId={request.id}
           number={requestIndex + 1}
-          marker={status === 'queued' && isWaiting ? MARKERS.waiting : MARKERS[status]}
+          marker={MARKERS[activeRequests.includes(request) ? 'active' : request.status]}
         />
       ))}
     </Row>

@@ -25,8 +25,9 @@ function formatRange(start, end) {
 function ImageYearCard({ image: { documentId, startDate, endDate, canMoveLater }, background }) {
   const shiftImageYear = useAppStore((state) => state.shiftImageYear);
   const year = getYear(endDate);
-  const dateStyle = getYear(startDate) === year ? 'short' : 'shortWithYear';
-  const dateRange = formatRange(formatDate(startDate, dateStyle), formatDate(endDate, dateStyle));
+  const yearText =
+    getYear(startDate) === year ? String(year) : `${getYear(startDate)}–${endDate.slice(2, 4)}`;
+  const dateRange = formatRange(formatDate(startDate, 'short'), formatDate(endDate, 'short'));
 
   return (
     <Card background={background}>
@@ -39,6 +40,7 @@ function ImageYearCard({ image: { documentId, startDate, endDate, canMoveLater }
           <Stepper
             label={`the year of ${dateRange}`}
             value={year}
+            valueText={yearText}
             min={MIN_YEAR}
             max={canMoveLater ? year + 1 : year}
             buttonBackground="background"

@@ -8,7 +8,7 @@ import { useOpenReveal } from '@/hooks/useOpenReveal';
 export function ConfirmImportButton({ summary: { orderCount, updatedCount, unresolvedCount, excessCount } }) {
   const navigation = useNavigation();
   const confirmImport = useAppStore((state) => state.confirmImport);
-  const discardImport = useAppStore((state) => state.discardImport);
+  const closeImport = useAppStore((state) => state.closeImport);
   const openReveal = useOpenReveal();
 
   function handleConfirm() {
@@ -17,7 +17,7 @@ export function ConfirmImportButton({ summary: { orderCount, updatedCount, unres
   }
 
   function handleFinish() {
-    discardImport();
+    closeImport();
     showToast('Nothing new to add');
     navigation.goBack();
   }

@@ -3,15 +3,17 @@ import { formatCount } from '@doughkeep/core/text';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
-import { getTint } from '@/constants/theme';
 import { useMoney } from '@/hooks/useMoney';
 import { OrderRow } from '../../orders/OrderRow';
 import { buildListItems } from './buildListItems';
-import { FlaggedRow, LeftOutRow } from './FlaggedRow';
+import { FlaggedRow } from './FlaggedRow';
+import { LeftOutRow } from './LeftOutRow';
+import { LinkButton } from './LinkButton';
 
+// Orange is reserved for the rows that need a look.
+const ROW_TINTS = ['tintPurple', 'tintRed', 'tintBlue', 'tintGreen'];
 const HIDDEN_ROW_NOUNS = { flagged: 'more to check', leftOut: 'more left out' };
 
 function SectionHeading({ title, children }) {
@@ -21,10 +23,6 @@ function SectionHeading({ title, children }) {
       {children}
     </Row>
   );
-}
-
-function LinkButton(buttonProps) {
-  return <Button variant="link" isCompact style={styles.link} {...buttonProps} />;
 }
 
 /** The rows of a review: those that need a look, those left out, then the rest by month. */
@@ -77,7 +75,13 @@ export function ReviewList({ rows, onAcceptRows, onFixRow, onEditRow, onAddOrder
           </SectionHeading>
         );
       default:
-        return <OrderRow order={row.order} background={getTint(index)} onPress={() => onEditRow(row)} />;
+        return (
+          <OrderRow
+            order={row.order}
+            background={ROW_TINTS[index % ROW_TINTS.length]}
+            onPress={() => onEditRow(row)}
+          />
+        );
     }
   }
 
@@ -94,6 +98,4 @@ export function ReviewList({ rows, onAcceptRows, onFixRow, onEditRow, onAddOrder
 
 const styles = StyleSheet.create({
   heading: { minHeight: 32 },
-  // The touch target stays 44 points tall without spreading the list.
-  link: { marginVertical: -6, paddingHorizontal: 0 },
 });

@@ -3,6 +3,7 @@ import forkAndKnifeWithPlate from '@iconify-icons/fluent-emoji-flat/fork-and-kni
 import { useState } from 'react';
 import { Column } from '@/components/Layout';
 import { ListItem, ListSection } from '@/components/ListSection';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateMessage } from '@/components/StateMessage';
@@ -13,6 +14,7 @@ import { useReview } from '@/hooks/useReview';
 import { DateSheet } from '../../orders/DateSheet';
 import { AddOrderSheet } from '../AddOrderSheet';
 import { DiscardImportButton } from '../DiscardImportButton';
+import { DOORDASH_WARNING } from '../files/exportGuides';
 import { PendingImportCard } from '../PendingImportCard';
 import { AssumedYears } from './AssumedYears';
 import { ConfirmImportButton } from './ConfirmImportButton';
@@ -23,7 +25,7 @@ import { ReviewSummary } from './ReviewSummary';
 // The scroll offset at which the summary's total leaves the screen and moves to the header.
 const TOTAL_HIDDEN_OFFSET = 90;
 
-export function ReviewScreen({ navigation }) {
+export function ReviewScreen({ navigation, route }) {
   const { formatAmount } = useMoney();
   const { status } = useImportProgress();
   const { review, acceptRows, editRow, setRowDate, deleteRow } = useReview();
@@ -71,6 +73,7 @@ export function ReviewScreen({ navigation }) {
             {status !== 'review' && (
               <PendingImportCard onPress={() => navigation.replace('ImportProgress')} />
             )}
+            {route.params?.omitsFees && <Notice message={DOORDASH_WARNING} />}
             <AssumedYears />
           </Column>
         }

@@ -8,12 +8,12 @@ import { Notice } from '@/components/Notice';
 import { useMoney } from '@/hooks/useMoney';
 
 function describeSource({ orderCount, screenshotCount }) {
-  const orders = formatCount(orderCount, 'order');
+  const orders = orderCount === 0 ? 'No new orders' : formatCount(orderCount, 'order');
   return screenshotCount > 0 ? `${orders} from ${formatCount(screenshotCount, 'screenshot')}` : orders;
 }
 
 function listNotes(
-  { duplicateCount, cancelledCount, unresolvedCount, updatedCount, updatedAmount },
+  { duplicateCount, cancelledCount, unresolvedCount, replacedCount, updatedCount, updatedAmount },
   formatAmount,
 ) {
   const leftOutPhrases = [
@@ -23,7 +23,8 @@ function listNotes(
   const addition = updatedAmount > 0 ? formatAmount(updatedAmount) : 'details';
   return [
     leftOutPhrases.length > 0 && `${formatList(leftOutPhrases)} left out`,
-    unresolvedCount > 0 && `${formatCount(unresolvedCount, 'order')} not counted until you take a look`,
+    unresolvedCount > 0 && `${formatCount(unresolvedCount, 'order')} not counted yet`,
+    replacedCount > 0 && `Replaces ${formatCount(replacedCount, 'check-in order')}`,
     updatedCount > 0 && `Adds ${addition} to ${formatCount(updatedCount, 'saved order')}`,
   ].filter(Boolean);
 }

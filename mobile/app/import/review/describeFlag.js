@@ -4,22 +4,22 @@ import { getRowFlag } from '@doughkeep/core/review';
 const DOUBT_ACTIONS = { acceptLabel: 'Looks right', editLabel: 'Fix it' };
 
 const DOUBT_MESSAGES = {
-  cut_off: 'Part of it was cut off',
-  sum_mismatch: 'The receipt doesn’t add up to this',
-  ambiguous_date: 'We’re not sure about the date',
-  ambiguous_total: 'We’re not sure about the total',
-  ambiguous_fees: 'Its fees may include tax',
+  cut_off: 'Part of it was cut off.',
+  sum_mismatch: 'The receipt’s lines don’t add up to this total.',
+  ambiguous_date: 'We’re not sure about the date.',
+  ambiguous_total: 'We’re not sure about the total.',
+  ambiguous_fees: 'Its fees may include tax.',
 };
 
 function describeForeignOrder({ total, foreign_amount: { currency, total: paidTotal } }, money) {
   if (total === null || !isSupportedCurrency(currency) || paidTotal === null) {
     return {
-      message: `Paid in ${currency ?? 'another currency'}. Not counted yet`,
+      message: `Paid in ${currency ?? 'another currency'}. Not counted yet.`,
       editLabel: `Enter it in ${money.currency}`,
     };
   }
   return {
-    message: `Converted from ${currency}\u00a0${formatAmountInput(paidTotal, currency)}. Not counted yet`,
+    message: `Converted from ${currency}\u00a0${formatAmountInput(paidTotal, currency)}. Not counted yet.`,
     acceptLabel: 'Count it',
     editLabel: 'Change',
   };
@@ -49,14 +49,22 @@ export function describeFlag(row, money) {
     case 'foreign_currency':
       return describeForeignOrder(row.order, money);
     case 'missing_total':
-      return { message: 'No total shown. Not counted yet', editLabel: 'Add the total' };
+      return { message: 'No total shown. Not counted yet.', editLabel: 'Add the total' };
     case 'missing_date':
-      return { message: 'No date shown', editLabel: 'Add the date', acceptLabel: 'Skip' };
+      return {
+        message: 'We couldn’t see a date. It still counts.',
+        editLabel: 'Add the date',
+        acceptLabel: 'Leave blank',
+      };
     case 'missing_restaurant':
-      return { message: 'No restaurant shown', editLabel: 'Add the name', acceptLabel: 'Skip' };
+      return {
+        message: 'We couldn’t see the restaurant. It still counts.',
+        editLabel: 'Add the name',
+        acceptLabel: 'Leave blank',
+      };
     case 'replaces_check_in':
       return { message: null, acceptLabel: 'Keep both', editLabel: 'Change' };
     default:
-      return { message: DOUBT_MESSAGES[flag] ?? 'This one was hard to read', ...DOUBT_ACTIONS };
+      return { message: DOUBT_MESSAGES[flag] ?? 'This one was hard to read.', ...DOUBT_ACTIONS };
   }
 }

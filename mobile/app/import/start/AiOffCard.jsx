@@ -21,7 +21,7 @@ export function AiOffCard() {
         rightSource={zzz}
         background="background"
         title="AI reading is off"
-        message="No picture leaves this phone. Turn it on to add up screenshots, or pick another way below."
+        message="Turn it on to add up screenshots, or pick another way below."
       />
       <Button label="Turn on AI reading" onPress={() => setIsAsking(true)} />
       {isAsking && (

@@ -1,6 +1,6 @@
 import cameraWithFlash from '@iconify-icons/fluent-emoji-flat/camera-with-flash';
+import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-right';
 import pizza from '@iconify-icons/fluent-emoji-flat/pizza';
-import receipt from '@iconify-icons/fluent-emoji-flat/receipt';
 import sushi from '@iconify-icons/fluent-emoji-flat/sushi';
 import taco from '@iconify-icons/fluent-emoji-flat/taco';
 import { StyleSheet, View } from 'react-native';
@@ -45,8 +45,8 @@ export function CaptureGuide() {
               <SketchedOrder key={order.tint} {...order} />
             ))}
           </Column>
-          <IllustrationDisc source={receipt} size={56} style={styles.leftDisc} />
-          <IllustrationDisc source={cameraWithFlash} size={64} style={styles.rightDisc} />
+          <IllustrationDisc source={magnifyingGlass} size={56} background="brand" style={styles.leftDisc} />
+          <IllustrationDisc source={cameraWithFlash} size={64} background="brand" style={styles.rightDisc} />
         </View>
       </ThemeProvider>
     </Card>

@@ -1,0 +1,40 @@
+import { formatDate } from '@doughkeep/core/dates';
+import { StyleSheet, View } from 'react-native';
+import { ListIcon } from '@/components/ListSection';
+import { RowCard } from '@/components/RowCard';
+import { useMoney } from '@/hooks/useMoney';
+import { getOrderTitle, joinDetails } from '../../orders/orderText';
+import { describeFlag } from './describeFlag';
+import { LinkButton } from './LinkButton';
+
+/** A duplicate or cancelled order, which the user can count anyway. */
+export function LeftOutRow({ row, onAccept }) {
+  const money = useMoney();
+  const { order, exclusion } = row;
+  const { message, acceptLabel } = describeFlag(row, money);
+  const details = joinDetails(
+    order.date && formatDate(order.date, 'shortWithYear'),
+    order.total > 0 && money.formatAmount(order.total),
+  );
+
+  return (
+    <RowCard
+      leading={
+        <View style={styles.icon}>
+          <ListIcon
+            name={exclusion === 'cancelled' ? 'close-circle-outline' : 'copy-outline'}
+            color="textMuted"
+          />
+        </View>
+      }
+      title={getOrderTitle(order)}
+      subtitle={`${message}\n${details}`.trim()}
+      trailing={<LinkButton label={acceptLabel} onPress={onAccept} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the text with that of the rows that start with an illustration.
+  icon: { paddingHorizontal: 2 },
+});
