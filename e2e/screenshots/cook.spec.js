@@ -128,6 +128,18 @@ captureScreen('cook-fridge-ai-off', {
   },
 });
 
+captureScreen('cook-fridge-recipe', {
+  scenario: 'kitchen-stocked',
+  route: 'Fridge',
+  prepare: (page) => pressControl(page, /Egg fried rice 15 min/),
+});
+
+captureScreen('cook-fridge-start-over', {
+  scenario: 'kitchen-stocked',
+  route: 'Fridge',
+  prepare: (page) => pressControl(page, 'Start over'),
+});
+
 captureScreen('cook-ingredients-no-match', {
   scenario: 'kitchen-stocked',
   route: 'Ingredients',

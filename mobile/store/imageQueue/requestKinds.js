@@ -1,3 +1,4 @@
+import { FRIDGE_REQUEST_KIND, fridgeRequest } from '../cook/fridgeRequest';
 import { screenshotRequest } from '../import/screenshotRequest';
 
 /**
@@ -10,4 +11,4 @@ import { screenshotRequest } from '../import/screenshotRequest';
  */
 
 /** @type {Object<string, RequestKind>} */
-export const REQUEST_KINDS = { screenshot: screenshotRequest };
+export const REQUEST_KINDS = { screenshot: screenshotRequest, [FRIDGE_REQUEST_KIND]: fridgeRequest };

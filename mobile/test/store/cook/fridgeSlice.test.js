@@ -11,6 +11,13 @@ async function submitPhoto(store) {
   await flushPromises();
 }
 
+async function launchWithQueuedPhoto() {
+  const app = await launchWithPhotoResponse({ ingredients: ['egg'] });
+  app.services.network.setOnline(false);
+  await submitPhoto(app.store);
+  return app;
+}
+
 test('a photo result is merged into kitchenIngredientIds without duplicates', async () => {
   const { store } = await launchWithPhotoResponse({ ingredients: ['egg', 'milk'] });
   store.setState({ kitchenIngredientIds: ['rice', 'egg'] });
@@ -29,10 +36,11 @@ test('kitchenIngredientIds survives a restart', async () => {
   expect(store.getState().kitchenIngredientIds).toEqual(['egg']);
 });
 
-test('the stored photo is deleted after it is read', async () => {
-  const { store, services } = await launchWithPhotoResponse({ ingredients: ['egg'] });
+test('a queued photo is deleted after it is read', async () => {
+  const { services } = await launchWithQueuedPhoto();
 
-  await submitPhoto(store);
+  services.network.setOnline(true);
+  await flushPromises();
 
   expect(await services.photos.listPhotoNames()).toEqual([]);
 });
@@ -46,19 +54,15 @@ test('a response with a failure_code fails the request', async () => {
 });
 
 test('a second photo replaces the queued one', async () => {
-  const { store, services } = await launchStore({ scenario: 'kitchen-empty' });
-  services.network.setOnline(false);
+  const { store } = await launchWithQueuedPhoto();
 
-  await submitPhoto(store);
   await submitPhoto(store);
 
   expect(store.getState().imageRequests).toMatchObject([{ photo_name: 'photo-2.jpg' }]);
 });
 
 test('a queued photo is not sent after ai_allowed becomes false', async () => {
-  const { store, services } = await launchStore({ scenario: 'kitchen-empty' });
-  services.network.setOnline(false);
-  await submitPhoto(store);
+  const { store, services } = await launchWithQueuedPhoto();
 
   store.getState().updateProfile({ ai_allowed: false });
   services.network.setOnline(true);

@@ -1,9 +1,9 @@
+import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { AppText, Heading } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Column } from '@/components/Layout';
+import { RowCard } from '@/components/RowCard';
 import { useTheme } from '@/context/ThemeContext';
 import { PhotoFrame } from '../PhotoFrame';
 import { describeFridgePhoto } from './describeFridgePhoto';
@@ -31,14 +31,13 @@ export function ReadingPhoto({ photo, onCancel }) {
       <PhotoFrame uri={photo.uri}>
         <ScanLine />
       </PhotoFrame>
-      <Column gap={4} aria-live="polite">
-        <Heading variant="title" align="center">
-          {title}
-        </Heading>
-        <AppText color="textMuted" align="center">
-          {message}
-        </AppText>
-      </Column>
+      <RowCard
+        aria-live="polite"
+        background="tintBlue"
+        illustration={magnifyingGlass}
+        title={title}
+        subtitle={message}
+      />
       <Button label="Pick ingredients instead" variant="outline" onPress={onCancel} />
     </>
   );

@@ -22,10 +22,7 @@ function ShoppingItem({ item, isChecked, onPress }) {
         size={26}
         color={isChecked ? 'success' : 'textMuted'}
       />
-      <AppText
-        color={isChecked ? 'textMuted' : 'text'}
-        style={[styles.name, isChecked && styles.checkedName]}
-      >
+      <AppText color={isChecked ? 'textMuted' : 'text'} style={styles.name}>
         {name}
       </AppText>
       <AppText variant="strong">{item.quantityText}</AppText>
@@ -64,5 +61,4 @@ export function ShoppingList({ shoppingList }) {
 const styles = StyleSheet.create({
   item: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 10 },
   name: { flex: 1 },
-  checkedName: { textDecorationLine: 'line-through' },
 });
