@@ -1,4 +1,4 @@
-import { toInstant } from '@doughkeep/core/dates';
+import { findLatestEnd } from '@/services/workouts/findLatestEnd';
 
 import { createEmitter } from './createEmitter';
 import { createFakePermission } from './createFakePermission';
@@ -16,10 +16,10 @@ export function createFakeWorkouts({ clock }) {
   return {
     ...permission,
     getAvailability: async () => availability,
-    async getLatestWorkoutEnd(since) {
+    async getLatestWorkoutEnd(range) {
       if (!isReadable) throw new Error('The fake health store is unreadable');
       if (!permission.isPermissionGranted()) return null;
-      return workoutEnds.findLast((workoutEnd) => workoutEnd >= since) ?? null;
+      return findLatestEnd(workoutEnds, range);
     },
     async enableBackgroundDelivery() {
       isBackgroundDeliveryEnabled = true;
@@ -34,9 +34,8 @@ export function createFakeWorkouts({ clock }) {
 
     // Simulation controls
     /** Records a workout and, while background delivery is enabled, awaits the background handler. */
-    async finishWorkout(endedAt = toInstant(clock.getNow())) {
-      workoutEnds.push(endedAt);
-      workoutEnds.sort();
+    async finishWorkout(endedAt = clock.getNow()) {
+      workoutEnds.push(new Date(endedAt));
       if (isBackgroundDeliveryEnabled) await handleWorkoutChange?.();
     },
     isBackgroundDeliveryEnabled: () => isBackgroundDeliveryEnabled,

@@ -1,6 +1,5 @@
+import { createTaskQueue } from '@doughkeep/core/tasks';
 import { Platform } from 'react-native';
-
-import { createTaskQueue } from '../createTaskQueue';
 
 /**
  * @typedef {{ token: string, app_count: number, category_count: number, website_count: number }} PickedApps

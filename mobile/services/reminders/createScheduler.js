@@ -1,7 +1,7 @@
+import { createTaskQueue } from '@doughkeep/core/tasks';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { createTaskQueue } from '../createTaskQueue';
 import { buildRequest, toIdentifier } from './checkInNotification';
 
 const FOREGROUND_BEHAVIOR = {

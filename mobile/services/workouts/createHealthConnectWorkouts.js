@@ -51,7 +51,7 @@ async function openPermissionSettings() {
   else await Linking.openURL(STORE_PAGE_URL);
 }
 
-async function getLatestWorkoutEnd(since) {
+async function getLatestWorkoutEnd({ since, until }) {
   if ((await getPermissionStatus()) !== 'granted') return null;
   // The filter compares start times, so it is widened to match a workout that was in progress at `since`.
   const startTime = toInstant(subHours(since, MAX_WORKOUT_HOURS));
@@ -59,7 +59,7 @@ async function getLatestWorkoutEnd(since) {
     timeRangeFilter: { operator: 'after', startTime },
   });
   const workoutEnds = records.map((record) => new Date(record.endTime));
-  return findLatestEnd(workoutEnds, since);
+  return findLatestEnd(workoutEnds, { since, until });
 }
 
 function registerBackgroundHandler(handler) {

@@ -1,7 +1,7 @@
+import { createTaskQueue } from '@doughkeep/core/tasks';
 import * as HealthKit from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 
-import { createTaskQueue } from '../createTaskQueue';
 import { findLatestEnd } from './findLatestEnd';
 
 const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier';
@@ -21,7 +21,7 @@ async function requestPermission() {
   return getPermissionStatus();
 }
 
-async function getLatestWorkoutEnd(since) {
+async function getLatestWorkoutEnd({ since, until }) {
   // A query made before the authorization request can crash the app.
   if ((await getPermissionStatus()) !== 'granted') return null;
   const workouts = await HealthKit.queryWorkoutSamples({
@@ -30,7 +30,7 @@ async function getLatestWorkoutEnd(since) {
     filter: { date: { startDate: new Date(since) } },
   });
   const workoutEnds = workouts.map((workout) => workout.endDate);
-  return findLatestEnd(workoutEnds, since);
+  return findLatestEnd(workoutEnds, { since, until });
 }
 
 /** The iOS Workouts service. HealthKit launches the app in the background when a workout is saved. */

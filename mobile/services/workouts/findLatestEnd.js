@@ -1,7 +1,7 @@
 import { toInstant } from '@doughkeep/core/dates';
 
-/** Returns the latest of the Dates `workoutEnds` as an instant; null when none is at or after the instant `since`. */
-export function findLatestEnd(workoutEnds, since) {
-  const latestEndMs = Math.max(...workoutEnds);
-  return latestEndMs >= Date.parse(since) ? toInstant(latestEndMs) : null;
+/** Returns the latest of the Dates `workoutEnds` from the instant `since` to the instant `until`, or null. */
+export function findLatestEnd(workoutEnds, { since, until }) {
+  const instants = workoutEnds.map(toInstant).sort();
+  return instants.findLast((instant) => instant >= since && instant <= until) ?? null;
 }

@@ -15,7 +15,7 @@ jest.mock('@/modules/health-rationale', () => ({
   HealthRationale: { consumeLaunchRequest: jest.fn(), addListener: jest.fn() },
 }));
 
-const SINCE = '2027-01-08T12:00:00.000Z';
+const RANGE = { since: '2027-01-08T12:00:00.000Z', until: '2027-01-08T19:00:00.000Z' };
 const EXERCISE_PERMISSION = { accessType: 'read', recordType: 'ExerciseSession' };
 const BACKGROUND_PERMISSION = { accessType: 'read', recordType: 'BackgroundAccessPermission' };
 
@@ -95,11 +95,11 @@ describe('getLatestWorkoutEnd', () => {
   test('returns the greatest endTime as an instant', async () => {
     setWorkoutEnds(['2027-01-08T18:00:00Z', '2027-01-08T13:00:00.250Z']);
 
-    expect(await createWorkouts().getLatestWorkoutEnd(SINCE)).toBe('2027-01-08T18:00:00.000Z');
+    expect(await createWorkouts().getLatestWorkoutEnd(RANGE)).toBe('2027-01-08T18:00:00.000Z');
   });
 
   test('reads sessions that started up to 24 hours before since', async () => {
-    await createWorkouts().getLatestWorkoutEnd(SINCE);
+    await createWorkouts().getLatestWorkoutEnd(RANGE);
 
     expect(healthConnect.readRecords).toHaveBeenCalledWith('ExerciseSession', {
       timeRangeFilter: { operator: 'after', startTime: '2027-01-07T12:00:00.000Z' },
@@ -109,7 +109,7 @@ describe('getLatestWorkoutEnd', () => {
   test('returns null when every session ended before since', async () => {
     setWorkoutEnds(['2027-01-08T11:59:59Z']);
 
-    expect(await createWorkouts().getLatestWorkoutEnd(SINCE)).toBeNull();
+    expect(await createWorkouts().getLatestWorkoutEnd(RANGE)).toBeNull();
   });
 });
 

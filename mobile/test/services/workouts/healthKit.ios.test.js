@@ -14,7 +14,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   subscribeToChanges: jest.fn(),
 }));
 
-const SINCE = '2027-01-08T12:00:00.000Z';
+const RANGE = { since: '2027-01-08T12:00:00.000Z', until: '2027-01-08T19:00:00.000Z' };
 const changeCallbacks = new Set();
 
 async function launchWorkouts() {
@@ -69,28 +69,37 @@ describe('getLatestWorkoutEnd', () => {
       { endDate: new Date('2027-01-08T13:00:00Z') },
     ]);
 
-    expect(await createWorkouts().getLatestWorkoutEnd(SINCE)).toBe('2027-01-08T18:00:00.000Z');
+    expect(await createWorkouts().getLatestWorkoutEnd(RANGE)).toBe('2027-01-08T18:00:00.000Z');
     expect(HealthKit.queryWorkoutSamples).toHaveBeenCalledWith({
       limit: 0,
-      filter: { date: { startDate: new Date(SINCE) } },
+      filter: { date: { startDate: new Date(RANGE.since) } },
     });
   });
 
+  test('ignores a workout that ends after until', async () => {
+    HealthKit.queryWorkoutSamples.mockResolvedValue([
+      { endDate: new Date('2027-01-09T18:00:00Z') },
+      { endDate: new Date('2027-01-08T13:00:00Z') },
+    ]);
+
+    expect(await createWorkouts().getLatestWorkoutEnd(RANGE)).toBe('2027-01-08T13:00:00.000Z');
+  });
+
   test('returns null without workouts', async () => {
-    expect(await createWorkouts().getLatestWorkoutEnd(SINCE)).toBeNull();
+    expect(await createWorkouts().getLatestWorkoutEnd(RANGE)).toBeNull();
   });
 
   test('makes no query before authorization is requested', async () => {
     setAuthorizationUnrequested();
 
-    expect(await createWorkouts().getLatestWorkoutEnd(SINCE)).toBeNull();
+    expect(await createWorkouts().getLatestWorkoutEnd(RANGE)).toBeNull();
     expect(HealthKit.queryWorkoutSamples).not.toHaveBeenCalled();
   });
 
   test('rejects while the health data is locked', async () => {
     HealthKit.queryWorkoutSamples.mockRejectedValue(new Error('Protected health data is inaccessible'));
 
-    await expect(createWorkouts().getLatestWorkoutEnd(SINCE)).rejects.toThrow('inaccessible');
+    await expect(createWorkouts().getLatestWorkoutEnd(RANGE)).rejects.toThrow('inaccessible');
   });
 });
 

@@ -1,17 +1,19 @@
-import { createTaskQueue } from '@/services/createTaskQueue';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
+import { createTaskQueue } from '../../tasks/index.js';
 
 test('a task starts after the previous task has resolved', async () => {
   const enqueueTask = createTaskQueue();
   const finishedTasks = [];
 
   enqueueTask(async () => {
-    await new Promise((resolve) => setTimeout(resolve, 100));
+    await setImmediate();
     finishedTasks.push('first');
   });
-  enqueueTask(async () => finishedTasks.push('second'));
-  await jest.runAllTimersAsync();
+  await enqueueTask(async () => finishedTasks.push('second'));
 
-  expect(finishedTasks).toEqual(['first', 'second']);
+  assert.deepEqual(finishedTasks, ['first', 'second']);
 });
 
 test('a rejection reaches only the caller of its own task', async () => {
@@ -20,6 +22,6 @@ test('a rejection reaches only the caller of its own task', async () => {
   const firstResult = enqueueTask(() => Promise.reject(new Error('first task failed')));
   const secondResult = enqueueTask(async () => 'second result');
 
-  await expect(firstResult).rejects.toThrow('first task failed');
-  await expect(secondResult).resolves.toBe('second result');
+  await assert.rejects(firstResult, /first task failed/);
+  assert.equal(await secondResult, 'second result');
 });

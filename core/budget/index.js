@@ -1,0 +1,3 @@
+export * from './budgetChanges.js';
+export * from './budgetWeeks.js';
+export * from './suggestions.js';

@@ -1,0 +1,116 @@
+/** Keeps the phone's app blocker equal to the state: one selection, locked until one deadline. */
+import {
+  buildLockMessage,
+  EMPTY_SELECTION,
+  findLockDeadline,
+  isSelectionEmpty,
+  selectionSchema,
+} from '@doughkeep/core/locks';
+import { createTaskQueue } from '@doughkeep/core/tasks';
+import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
+import { selectIsLocked, selectLockDeadline } from './selectors';
+
+function createBlockerActions({ set, get, services: { appBlocker, clock } }) {
+  // The result of a slow sync must not overwrite that of a later one.
+  const enqueueTask = createTaskQueue();
+
+  // Losing Screen Time access voids the picker's token, and iOS cannot tell a void token from a valid one.
+  function savePermission(hasBlockerPermission) {
+    const { lockSelection } = get();
+    if (hasBlockerPermission || lockSelection.picked_apps === null) set({ hasBlockerPermission });
+    else
+      set({
+        hasBlockerPermission,
+        lockSelection: { ...lockSelection, picked_apps: null },
+        hasLostPickedApps: true,
+      });
+  }
+
+  /** Applies or releases the lock of `state`, and resolves whether the app blocker works. */
+  async function updateBlocker(state) {
+    const now = clock.getNow();
+    const deadline = findLockDeadline(state, now);
+    const selection = state.lockSelection;
+
+    if (deadline === null) {
+      await appBlocker.releaseLock();
+    } else if (!isSelectionEmpty(selection)) {
+      // iOS reports a revoked permission as granted until a restart, so only this result is reliable.
+      return appBlocker.applyLock({ selection, deadline, message: buildLockMessage(deadline, now) });
+    }
+    return (await appBlocker.getPermissionStatus()) === 'granted';
+  }
+
+  async function enforceState(state) {
+    try {
+      savePermission(await updateBlocker(state));
+    } catch (error) {
+      console.warn(error);
+      set({ hasBlockerPermission: false });
+    }
+    return get().hasBlockerPermission;
+  }
+
+  async function enforceChanges(changes) {
+    const isEnforced = await enforceState({ ...get(), ...changes });
+    if (isEnforced) set(changes);
+    // Android stores a refused lock, and would enforce it once the permission returns.
+    else await updateBlocker(get());
+    return isEnforced;
+  }
+
+  return {
+    syncLock: () => enqueueTask(() => enforceState(get())),
+
+    /** Saves the state `changes` only if the phone enforces the resulting lock, and resolves whether it does. */
+    commitLockChanges: (changes) => enqueueTask(() => enforceChanges(changes)),
+
+    /** Resolves whether the app blocker works afterwards. */
+    async requestBlockerPermission() {
+      if ((await appBlocker.requestPermission()) === 'granted') return get().syncLock();
+      savePermission(false);
+      return false;
+    },
+
+    /** @returns {'saved'|'empty'|'weaker'} During a lock, `selection` must include the current one. */
+    saveLockSelection(selection) {
+      if (isSelectionEmpty(selection)) return 'empty';
+      if (selectIsLocked(get()) && !appBlocker.includesSelection(selection, get().lockSelection))
+        return 'weaker';
+      set({ lockSelection: selection, hasLostPickedApps: false });
+      return 'saved';
+    },
+  };
+}
+
+export const blockerSlice = {
+  schemas: { lockSelection: selectionSchema, hasLostPickedApps: z.boolean() },
+
+  // hasBlockerPermission is null until the first sync.
+  createInitialState: () => ({
+    lockSelection: EMPTY_SELECTION,
+    hasLostPickedApps: false,
+    hasBlockerPermission: null,
+  }),
+
+  createActions: createBlockerActions,
+
+  startEffects({ store, services: { lifecycle } }) {
+    const { syncLock } = store.getState();
+
+    function syncUnknownPermission(hasBlockerPermission) {
+      if (hasBlockerPermission === null) syncLock();
+    }
+
+    return [
+      store.subscribe((state) => state.hasBlockerPermission, syncUnknownPermission, {
+        fireImmediately: true,
+      }),
+      store.subscribe((state) => [selectLockDeadline(state), state.lockSelection], syncLock, {
+        equalityFn: shallow,
+      }),
+      lifecycle.subscribeToForeground(syncLock),
+    ];
+  },
+};
