@@ -18,6 +18,7 @@ captureReview('review-two-thousand-orders', 'import-two-thousand-orders');
 captureReview('review-nothing-new', 'import-nothing-new');
 captureReview('review-over-limit', 'import-over-limit');
 captureReview('review-empty', 'onboarded');
+captureReview('review-leave-out', 'import-every-flag', [/^Confirm/]);
 captureReview('review-discard', 'import-review', ['Discard this import']);
 captureReview('review-edit-order', 'import-long-values', ['Fix it']);
 captureReview('review-delete-order', 'import-review', [/Dec 28/, 'Delete order']);

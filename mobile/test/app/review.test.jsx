@@ -57,6 +57,16 @@ test('the assumed year changes for every order of a screenshot', async () => {
   expect(store.getState().draftOrders.map((draft) => draft.date)).toEqual(['2025-12-22', '2025-11-03']);
 });
 
+test('confirming asks before it drops a foreign order', async () => {
+  const { store } = await openReview([[{}, { currency: 'AED', total: 45_00 }]]);
+
+  await pressControl('Confirm 1 order');
+  expect(store.getState().orders).toEqual([]);
+  await pressControl('Leave out and continue');
+
+  expect(store.getState().orders).toMatchObject([{ total: 33_45 }]);
+});
+
 test('discarding the import stores nothing and leaves Review', async () => {
   const { store } = await openReview([[{}]]);
 

@@ -6,24 +6,20 @@ import { Row } from '@/components/Layout';
 import { useMoney } from '@/hooks/useMoney';
 import { OrderCard } from '../../orders/OrderCard';
 import { describeOrder } from '../../orders/orderText';
-import { describeFlag } from './describeFlag';
+import { useFlagText } from './useFlagText';
 
 /** An order that needs the user's attention, with the ways to settle it. */
 export function FlaggedRow({ row, onAccept, onEdit }) {
-  const money = useMoney();
+  const { formatAmount } = useMoney();
   const { order, replacedOrder } = row;
-  const { message, acceptLabel, editLabel } = describeFlag(row, money);
+  const { message, acceptLabel, editLabel } = useFlagText(row);
   const dateText = order.date && formatDate(order.date, 'shortWithYear');
   const replacement =
-    replacedOrder && `Replaces the ${money.formatAmount(replacedOrder.total)} you logged that day.`;
+    replacedOrder && `Replaces the ${formatAmount(replacedOrder.total)} you logged that day.`;
   const buttonProps = { variant: 'tonal', isCompact: true, style: styles.button };
 
   return (
-    <OrderCard
-      order={order}
-      details={describeOrder(order, dateText, money.formatAmount)}
-      background="tintOrange"
-    >
+    <OrderCard order={order} details={describeOrder(order, dateText, formatAmount)} background="tintOrange">
       <AppText variant="captionStrong">{[message, replacement].filter(Boolean).join(' ')}</AppText>
       <Row gap={8} wrap>
         <Button label={editLabel} onPress={onEdit} {...buttonProps} />

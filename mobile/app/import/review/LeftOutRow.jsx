@@ -4,17 +4,17 @@ import { ListIcon } from '@/components/ListSection';
 import { RowCard } from '@/components/RowCard';
 import { useMoney } from '@/hooks/useMoney';
 import { getOrderTitle, joinDetails } from '../../orders/orderText';
-import { describeFlag } from './describeFlag';
 import { LinkButton } from './LinkButton';
+import { useFlagText } from './useFlagText';
 
 /** A duplicate or cancelled order, which the user can count anyway. */
 export function LeftOutRow({ row, onAccept }) {
-  const money = useMoney();
+  const { formatAmount } = useMoney();
   const { order, exclusion } = row;
-  const { message, acceptLabel } = describeFlag(row, money);
+  const { message, acceptLabel } = useFlagText(row);
   const details = joinDetails(
     order.date && formatDate(order.date, 'shortWithYear'),
-    order.total > 0 && money.formatAmount(order.total),
+    order.total > 0 && formatAmount(order.total),
   );
 
   return (

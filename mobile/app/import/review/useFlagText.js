@@ -1,5 +1,6 @@
-import { formatAmountInput, isSupportedCurrency } from '@doughkeep/core/money';
+import { CURRENCIES, formatNumber, isSupportedCurrency, toMajorUnits } from '@doughkeep/core/money';
 import { getRowFlag } from '@doughkeep/core/review';
+import { useAppStore } from '@/context/StoreContext';
 
 const DOUBT_ACTIONS = { acceptLabel: 'Looks right', editLabel: 'Fix it' };
 
@@ -11,29 +12,38 @@ const DOUBT_MESSAGES = {
   ambiguous_fees: 'Its fees may include tax.',
 };
 
-function describeForeignOrder({ total, foreign_amount: { currency, total: paidTotal } }, money) {
+function describeForeignOrder(
+  { total, foreign_amount: { currency, total: paidTotal } },
+  profileCurrency,
+  locale,
+) {
   if (total === null || !isSupportedCurrency(currency) || paidTotal === null) {
     return {
       message: `Paid in ${currency ?? 'another currency'}. Not counted yet.`,
-      editLabel: `Enter it in ${money.currency}`,
+      editLabel: `Enter it in ${profileCurrency}`,
     };
   }
+  const paidText = formatNumber(toMajorUnits(paidTotal, currency), locale, CURRENCIES[currency].exponent);
   return {
-    message: `Converted from ${currency}\u00a0${formatAmountInput(paidTotal, currency)}. Not counted yet.`,
+    message: `Converted from ${currency}\u00a0${paidText}. Not counted yet.`,
     acceptLabel: 'Count it',
     editLabel: 'Change',
   };
 }
 
 /**
- * Words the flag of a review row. `money` is the result of useMoney.
+ * Words the flag of a review row.
  *
  * @returns {{message: string|null, acceptLabel?: string, editLabel?: string}} A label is absent when its action
  *   does not apply.
  */
-export function describeFlag(row, money) {
+export function useFlagText(row) {
+  const profileCurrency = useAppStore((state) => state.profile.currency);
+  const locale = useAppStore((state) => state.locale);
   const flag = getRowFlag(row);
   switch (flag) {
+    case null:
+      return { message: null };
     case 'duplicate':
       return {
         message: row.addsDetails ? 'Merged into the same order' : 'Looks like a duplicate',
@@ -47,7 +57,7 @@ export function describeFlag(row, money) {
     case 'cancelled':
       return { message: 'Canceled or refunded', acceptLabel: 'Count it' };
     case 'foreign_currency':
-      return describeForeignOrder(row.order, money);
+      return describeForeignOrder(row.order, profileCurrency, locale);
     case 'missing_total':
       return { message: 'No total shown. Not counted yet.', editLabel: 'Add the total' };
     case 'missing_date':
