@@ -10,8 +10,14 @@ import { parseAlphabet } from './recognition/readCharacters.js';
 import { readLine } from './recognition/readLine.js';
 import { loadGlyphTemplates } from './symbols/glyphTemplates.js';
 
-// The tallest scrolling capture has about 600 lines. More than this is not an order history.
+// These bound the work for one image. Both are about twice what the tallest scrolling capture holds.
 const MAX_LINE_COUNT = 1200;
+const MAX_TEXT_LENGTH = 8000;
+
+/** Returns the total length of `lines` in line heights, to which the reading time is proportional. */
+function measureTextLength(lines) {
+  return lines.reduce((sum, { ink }) => sum + ink.width / ink.height, 0);
+}
 
 /** Loads the models. Recognition blocks its thread, so the server runs it only in workers. */
 export async function createTextRecognizer() {
@@ -33,12 +39,14 @@ export async function createTextRecognizer() {
     if (!bitmap) return null;
     const regions = await detectTextRegions(bitmap, runDetection);
     if (regions.length > MAX_LINE_COUNT) return null;
+    const lines = extractLines(bitmap, regions);
+    if (measureTextLength(lines) > MAX_TEXT_LENGTH) return null;
 
     const textBoxes = [];
-    for (const line of extractLines(bitmap, regions)) {
+    for (const line of lines) {
       throwIfCancelled?.();
       const characters = await readLine(line, lineResources);
-      if (characters.length > 0) textBoxes.push(createTextBox(characters, line, bitmap.height));
+      if (characters.length > 0) textBoxes.push(createTextBox(characters, line, bitmap));
     }
     return { width: bitmap.width, height: bitmap.height, textBoxes };
   }

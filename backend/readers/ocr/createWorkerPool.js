@@ -1,3 +1,4 @@
+import './disableTelemetry.js';
 import { Piscina } from 'piscina';
 import { ReaderUnavailableError } from '../../app/images/ReaderUnavailableError.js';
 import { createCancellationFlag, isCancelled, requestCancellation } from './cancellationFlag.js';
@@ -6,9 +7,6 @@ const RETRY_AFTER_SECONDS = 5;
 
 /** Starts the threads of worker.js. At most `maxTaskCount` tasks run or wait at a time. */
 export async function createWorkerPool({ workerCount, maxTaskCount }) {
-  // ONNX Runtime reads the process's environment, which only the main thread can change.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
-
   const piscina = new Piscina({
     filename: new URL('worker.js', import.meta.url).href,
     minThreads: workerCount,

@@ -26,6 +26,10 @@ export function markDoubtful(character) {
   return { ...character, confidence: Math.min(character.confidence, DOUBTFUL_CONFIDENCE) };
 }
 
+export function isDoubtful({ confidence }) {
+  return confidence <= DOUBTFUL_CONFIDENCE;
+}
+
 export function joinCharacters(characters) {
   return characters.map(({ text, hasSpaceBefore }) => (hasSpaceBefore ? ` ${text}` : text)).join('');
 }

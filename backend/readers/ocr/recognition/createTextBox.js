@@ -9,7 +9,7 @@ import { isLineCutOff } from './isLineCutOff.js';
  * @property {number} confidence 0-1: that of the least certain digit, or the mean when there are no digits.
  * @property {number} strokeWidth Mean stroke thickness in pixels, which tells bold text from regular.
  * @property {number} contrast 0-1, which tells primary text from secondary.
- * @property {boolean} isCutOff Whether the top or bottom of the line is hidden.
+ * @property {boolean} isCutOff Whether part of the line may be hidden.
  */
 
 function calculateConfidence(characters) {
@@ -32,13 +32,13 @@ function measureStrokeWidth(ink) {
 }
 
 /** @returns {TextBox} */
-export function createTextBox(characters, line, imageHeight) {
+export function createTextBox(characters, line, bitmap) {
   return {
     text: joinCharacters(characters).trim(),
     ...translateBox(mergeBoxes(characters.map(({ glyph }) => glyph)), line.box.left, line.box.top),
     confidence: calculateConfidence(characters),
     strokeWidth: measureStrokeWidth(line.ink),
     contrast: line.contrast,
-    isCutOff: isLineCutOff(characters, line, imageHeight),
+    isCutOff: isLineCutOff(characters, line, bitmap),
   };
 }

@@ -4,7 +4,9 @@ import { openImage } from '../../../app/images/openImage.js';
 const MAX_WIDTH = 2560;
 const MAX_HEIGHT = 32_000;
 
-/** Decodes an uploaded file to a grey bitmap. Resolves to null when it is not a whole, supported image. */
+const MIN_SIDE_LENGTH = 32;
+
+/** Decodes an uploaded file to a grey bitmap. Resolves to null when it is damaged, unsupported or tiny. */
 export async function decodeImage(image) {
   try {
     const { data, info } = await openImage(image)
@@ -14,6 +16,7 @@ export async function decodeImage(image) {
       .greyscale()
       .raw()
       .toBuffer({ resolveWithObject: true });
+    if (Math.min(info.width, info.height) < MIN_SIDE_LENGTH) return null;
     return { pixels: data, width: info.width, height: info.height };
   } catch {
     return null;

@@ -78,15 +78,20 @@ function convertToCoverage(difference, core, contrast) {
   return { ...difference, pixels };
 }
 
-/** Underlines and table borders would join the glyphs that they touch. A strike lies in `core` and stays. */
+/**
+ * Erases underlines and table borders, which would join the glyphs that they touch. A strike lies in `core`
+ * and stays. So does the page around a button, which reaches the border of `ink`.
+ */
 function eraseRules(ink, core) {
   for (let y = 0; y < ink.height; y += 1) {
     if (y >= core.top && y < core.bottom) continue;
     const row = getRow(ink, y);
+    const borderRow = getRow(ink, y < core.top ? 0 : ink.height - 1);
     let runStart = 0;
     for (let x = 0; x <= ink.width; x += 1) {
       if (x < ink.width && row[x] >= INK_THRESHOLD / 2) continue;
-      if (x - runStart >= MIN_RULE_LENGTH * getHeight(core)) row.fill(0, runStart, x);
+      const isLong = x - runStart >= MIN_RULE_LENGTH * getHeight(core);
+      if (isLong && borderRow.subarray(runStart, x).includes(0)) row.fill(0, runStart, x);
       runStart = x + 1;
     }
   }

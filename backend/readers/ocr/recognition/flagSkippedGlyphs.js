@@ -2,13 +2,21 @@
 import { getHeight, getWidth, measureHorizontalOverlap } from './boxes.js';
 import { findReadings, isDigit, markDoubtful } from './characters.js';
 
-// A multiple of the line's height. A skipped glyph that is further from any character is a bullet or an icon.
+// Multiples of the line's height. A skipped glyph that is further from any character is a bullet or an icon.
 const MAX_LETTER_GAP = 0.2;
+const MAX_GAP_AROUND_ONE = 0.4;
 
+const MAX_ASPECT_RATIO_OF_ONE = 0.45;
 const MAX_DIGIT_ASPECT_RATIO = 1.1;
 
 // These are drawn as several glyphs side by side.
 const MULTI_GLYPH_PATTERN = /["“”%…]/;
+
+function isInSameWord(skippedGlyph, glyph, lineHeight) {
+  const mayBeOne = getWidth(skippedGlyph) <= MAX_ASPECT_RATIO_OF_ONE * getHeight(skippedGlyph);
+  const maxGap = mayBeOne ? MAX_GAP_AROUND_ONE : MAX_LETTER_GAP;
+  return -measureHorizontalOverlap(skippedGlyph, glyph) <= maxGap * lineHeight;
+}
 
 function hasRoomForMoreDigits(glyph, characters) {
   return getWidth(glyph) > MAX_DIGIT_ASPECT_RATIO * getHeight(glyph) * findReadings(characters, glyph).length;
@@ -27,8 +35,8 @@ export function flagSkippedGlyphs(characters, { ink, glyphs }) {
   });
 
   return characters.map((character) => {
-    const isBesideSkippedGlyph = skippedGlyphs.some(
-      (glyph) => -measureHorizontalOverlap(glyph, character.glyph) <= MAX_LETTER_GAP * ink.height,
+    const isBesideSkippedGlyph = skippedGlyphs.some((glyph) =>
+      isInSameWord(glyph, character.glyph, ink.height),
     );
     const isIncomplete = isDigit(character) && hasRoomForMoreDigits(character.glyph, characters);
     return isBesideSkippedGlyph || isIncomplete ? markDoubtful(character) : character;

@@ -2,14 +2,17 @@
 // while the model stays confident. The shapes of the glyphs that remain reveal the cut.
 import { cropBitmap } from './bitmap.js';
 import { getHeight, getWidth } from './boxes.js';
-import { calculateQuantile } from './calculateQuantile.js';
-import { findReadings } from './characters.js';
+import { calculateQuantile } from './statistics.js';
+import { findReadings, joinCharacters } from './characters.js';
 import { INK_THRESHOLD } from './extractInk.js';
 
 const CLOSED_TOP_PATTERN = /[0235789BCDEFGOPRS]/;
 const CLOSED_BOTTOM_PATTERN = /[023568BCDEGLOSUceos]/;
 const TALL_PATTERN = /[\dA-Zbdfhkl]/;
-const SHORT_PATTERN = /[aemnr]/;
+const SHORT_PATTERN = /[aemnru]/;
+
+// Without their tops, 0 reads as U and 7 as a slash. "500/-" is a whole amount in Indian notation.
+const CLIPPED_DIGIT_PATTERN = /\d[U/](?![\p{L}\d-])/u;
 
 const EDGE_FRACTION = 0.12;
 const MAX_X_HEIGHT_RATIO = 0.88;
@@ -47,13 +50,17 @@ function hasFlattenedDigits(characters) {
   return calculateQuantile(aspectRatios, 0.5) > MAX_DIGIT_ASPECT_RATIO;
 }
 
-export function isLineCutOff(characters, { box, ink }, imageHeight) {
+function isAtImageEdge(box, { width, height }) {
+  return box.left === 0 || box.top === 0 || box.right === width || box.bottom === height;
+}
+
+export function isLineCutOff(characters, { box, ink }, bitmap) {
   return (
-    box.top === 0 ||
-    box.bottom === imageHeight ||
+    isAtImageEdge(box, bitmap) ||
     hasOpenEdge(ink, selectGlyphs(characters, CLOSED_TOP_PATTERN), 'top') ||
     hasOpenEdge(ink, selectGlyphs(characters, CLOSED_BOTTOM_PATTERN), 'bottom') ||
     hasClippedAscenders(characters) ||
-    hasFlattenedDigits(characters)
+    hasFlattenedDigits(characters) ||
+    CLIPPED_DIGIT_PATTERN.test(joinCharacters(characters))
   );
 }

@@ -1,3 +1,4 @@
+import '../disableTelemetry.js';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 const CHANNEL_COUNT = 3;

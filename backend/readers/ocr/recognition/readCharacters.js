@@ -1,6 +1,8 @@
 // Runs the recognition model on one line and decodes its CTC output.
+import { assignGlyphs } from './assignGlyphs.js';
 import { createBitmap, getRow, resizeBitmap } from './bitmap.js';
 import { HOMOGLYPH_GROUPS } from './resolveHomoglyphs.js';
+import { findMaxIndex } from './statistics.js';
 
 const INPUT_HEIGHT = 48;
 const STEP_WIDTH = 8;
@@ -24,14 +26,6 @@ async function createModelInput(ink, horizontalScale) {
   return { ...input, pixels: input.pixels.map((coverage) => 255 - coverage) };
 }
 
-function findMaxIndex(values) {
-  let maxIndex = 0;
-  for (let index = 1; index < values.length; index += 1) {
-    if (values[index] > values[maxIndex]) maxIndex = index;
-  }
-  return maxIndex;
-}
-
 /** Hesitating between look-alikes is no sign of a misread glyph, so their probabilities are added. */
 function calculateConfidence(text, probabilities, alphabet) {
   const group = HOMOGLYPH_GROUPS.find((homoglyphs) => homoglyphs.includes(text)) ?? [text];
@@ -52,22 +46,19 @@ function decodeOutput({ data, dims: [, stepCount, classCount] }, alphabet) {
   return runs.filter((run) => run.text !== BLANK);
 }
 
-function findNearestGlyph(glyphs, x) {
-  return glyphs[findMaxIndex(glyphs.map((glyph) => Math.min(x - glyph.left, glyph.right - x)))];
-}
-
 /** @returns {Promise<import('./characters.js').Character[]>} Left to right, without the spaces. */
-export async function readCharacters({ ink, glyphs }, horizontalScale, { runRecognition, alphabet }) {
-  const input = await createModelInput(ink, horizontalScale);
+export async function readCharacters(line, horizontalScale, { runRecognition, alphabet }) {
+  const input = await createModelInput(line.ink, horizontalScale);
   const runs = decodeOutput(await runRecognition(input), alphabet);
-  const scale = ink.width / (input.width - 2 * MARGIN_X);
+  const scale = line.ink.width / (input.width - 2 * MARGIN_X);
 
-  return runs
+  const characters = runs
     .map(({ text, startStep, endStep, confidence }, index) => ({
       text,
       confidence,
       hasSpaceBefore: runs[index - 1]?.text === ' ',
-      glyph: findNearestGlyph(glyphs, (((startStep + endStep) / 2) * STEP_WIDTH - MARGIN_X) * scale),
+      x: (((startStep + endStep) / 2) * STEP_WIDTH - MARGIN_X) * scale,
     }))
-    .filter((character) => character.text.trim() !== '');
+    .filter(({ text }) => text.trim() !== '');
+  return assignGlyphs(characters, line, STEP_WIDTH * scale);
 }

@@ -1,5 +1,5 @@
 import { restoreCurrencySymbols } from '../symbols/restoreCurrencySymbols.js';
-import { joinCharacters } from './characters.js';
+import { findReadings, isDigit, isDoubtful, joinCharacters } from './characters.js';
 import { findStruckGlyphs } from './findStruckGlyphs.js';
 import { flagSkippedGlyphs } from './flagSkippedGlyphs.js';
 import { readCharacters } from './readCharacters.js';
@@ -9,18 +9,22 @@ import { restoreUmlauts } from './restoreUmlauts.js';
 
 // The model's time is proportional to its input's width, and it reads most lines correctly when narrowed.
 const NARROW_SCALE = 0.7;
-const WIDE_SCALE = 1.1;
+const NORMAL_SCALE = 1.1;
+const WIDE_SCALE = 1.6;
+
 const MIN_NARROW_CONFIDENCE = 0.8;
 const MIN_NARROW_HEIGHT_PIXELS = 15;
 
-// A single decimal or a bracket after a digit suggests a lost or misread 1.
-const SUSPECT_NUMBER_PATTERN = /\d[.,]\d(?!\d)|\d[\]|]/;
+// A single decimal suggests that two touching digits were read as one.
+const SINGLE_DECIMAL_PATTERN = /\d[.,]\d(?!\d)/;
 
-function isReliable(characters) {
+function isNarrowReadingReliable(characters, { glyphs }) {
   const alphanumerics = characters.filter(({ text }) => /[\p{L}\d]/u.test(text));
+  if (alphanumerics.some(({ confidence }) => confidence < MIN_NARROW_CONFIDENCE)) return false;
+  if (!characters.some(isDigit)) return characters.length > 0;
   return (
-    alphanumerics.every(({ confidence }) => confidence >= MIN_NARROW_CONFIDENCE) &&
-    !SUSPECT_NUMBER_PATTERN.test(joinCharacters(characters))
+    glyphs.every((glyph) => findReadings(characters, glyph).length > 0) &&
+    !SINGLE_DECIMAL_PATTERN.test(joinCharacters(characters))
   );
 }
 
@@ -45,14 +49,16 @@ async function readAtScale(line, horizontalScale, resources) {
 }
 
 /**
- * Reads a line narrowed, and again widened when the result is in doubt. Struck-through prices are left out.
+ * Reads a line narrowed, and again at greater widths while the result is in doubt. Struck-through prices are left out.
  *
  * @returns {Promise<import('./characters.js').Character[]>}
  */
 export async function readLine(line, resources) {
   if (line.ink.height >= MIN_NARROW_HEIGHT_PIXELS) {
     const characters = await readAtScale(line, NARROW_SCALE, resources);
-    if (isReliable(characters)) return characters;
+    if (isNarrowReadingReliable(characters, line)) return characters;
   }
-  return readAtScale(line, WIDE_SCALE, resources);
+  const characters = await readAtScale(line, NORMAL_SCALE, resources);
+  const hasDoubtfulDigit = characters.filter(isDigit).some(isDoubtful);
+  return hasDoubtfulDigit ? readAtScale(line, WIDE_SCALE, resources) : characters;
 }

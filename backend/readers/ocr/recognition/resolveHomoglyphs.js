@@ -6,15 +6,18 @@ export const HOMOGLYPH_GROUPS = [
   ['0', 'O', 'o'],
 ];
 
-// One letter before a number can be a misread currency symbol, whereas two letters are a word.
 const RULES = [
-  { text: '1', pattern: /(?<!\p{L}{2})[lI](?=[lI]?[.,:]?\d)|(?<=\d[.,:]?)[lI]+(?!\p{L})/gu },
-  { text: '0', pattern: /(?<!\p{L})[Oo](?=[Oo]?[.,:]?\d)|(?<=\d[.,:]?)[Oo]+(?!\p{L})/gu },
-  { text: 'O', pattern: /(?<!\S)0(?=\p{Ll}{2})/gu },
-  { text: 'l', pattern: /(?<=\b[AE]|^I)I(?= \p{Lu}\p{Ll})|(?<=\b\p{Lu})I(?=\p{Ll})/gu },
+  // Before a digit. One preceding letter can be a misread currency symbol, whereas two are a word.
+  { text: '1', pattern: /(?<!\p{L}{2})[lI]+(?=[.,:]?\d|[.,][lI]{2}\b)/gu },
+  { text: '0', pattern: /(?<!\p{L})[Oo]+(?=[.,:]?\d)/gu },
+  // After a digit.
+  { text: '1', pattern: /(?<=\d[.,:]?|[lI][.,])[lI]+(?!\p{L})/gu },
+  { text: '0', pattern: /(?<=\d[.,:]?)[Oo]+(?!\p{L})/gu },
+  // A closing bracket that nothing opened.
+  { text: '1', pattern: /(?<=^[^[]*\d)\]/g },
 ];
 
-/** Chooses between look-alike letters and digits by their neighbours: "£l9.5O" is "£19.50", "0ct" is "Oct". */
+/** Turns look-alike letters inside a number into digits ("l9.5O"), so that the number's ends are known. */
 export function resolveHomoglyphs(characters) {
   const replacements = new Map(
     RULES.flatMap(({ text, pattern }) =>

@@ -2,3 +2,11 @@
 export function calculateQuantile(values, fraction) {
   return Float32Array.from(values).sort()[Math.round((values.length - 1) * fraction)];
 }
+
+export function findMaxIndex(values) {
+  let maxIndex = 0;
+  for (let index = 1; index < values.length; index += 1) {
+    if (values[index] > values[maxIndex]) maxIndex = index;
+  }
+  return maxIndex;
+}
