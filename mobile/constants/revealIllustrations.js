@@ -3,6 +3,7 @@ import automobile from '@iconify-icons/fluent-emoji-flat/automobile';
 import beachWithUmbrella from '@iconify-icons/fluent-emoji-flat/beach-with-umbrella';
 import bear from '@iconify-icons/fluent-emoji-flat/bear';
 import bellhopBell from '@iconify-icons/fluent-emoji-flat/bellhop-bell';
+import bone from '@iconify-icons/fluent-emoji-flat/bone';
 import books from '@iconify-icons/fluent-emoji-flat/books';
 import broccoli from '@iconify-icons/fluent-emoji-flat/broccoli';
 import coin from '@iconify-icons/fluent-emoji-flat/coin';
@@ -10,11 +11,11 @@ import crescentMoon from '@iconify-icons/fluent-emoji-flat/crescent-moon';
 import crown from '@iconify-icons/fluent-emoji-flat/crown';
 import dogFace from '@iconify-icons/fluent-emoji-flat/dog-face';
 import forkAndKnifeWithPlate from '@iconify-icons/fluent-emoji-flat/fork-and-knife-with-plate';
+import frenchFries from '@iconify-icons/fluent-emoji-flat/french-fries';
 import gemStone from '@iconify-icons/fluent-emoji-flat/gem-stone';
 import hamburger from '@iconify-icons/fluent-emoji-flat/hamburger';
 import hedgehog from '@iconify-icons/fluent-emoji-flat/hedgehog';
 import highVoltage from '@iconify-icons/fluent-emoji-flat/high-voltage';
-import honeyPot from '@iconify-icons/fluent-emoji-flat/honey-pot';
 import honeybee from '@iconify-icons/fluent-emoji-flat/honeybee';
 import hotBeverage from '@iconify-icons/fluent-emoji-flat/hot-beverage';
 import house from '@iconify-icons/fluent-emoji-flat/house';
@@ -28,7 +29,6 @@ import partyPopper from '@iconify-icons/fluent-emoji-flat/party-popper';
 import peacock from '@iconify-icons/fluent-emoji-flat/peacock';
 import pizza from '@iconify-icons/fluent-emoji-flat/pizza';
 import popcorn from '@iconify-icons/fluent-emoji-flat/popcorn';
-import poultryLeg from '@iconify-icons/fluent-emoji-flat/poultry-leg';
 import redHeart from '@iconify-icons/fluent-emoji-flat/red-heart';
 import runningShoe from '@iconify-icons/fluent-emoji-flat/running-shoe';
 import shallowPanOfFood from '@iconify-icons/fluent-emoji-flat/shallow-pan-of-food';
@@ -48,6 +48,7 @@ export const REVEAL_ILLUSTRATIONS = {
   'beach-with-umbrella': beachWithUmbrella,
   bear,
   'bellhop-bell': bellhopBell,
+  bone,
   books,
   broccoli,
   coin,
@@ -55,11 +56,11 @@ export const REVEAL_ILLUSTRATIONS = {
   crown,
   'dog-face': dogFace,
   'fork-and-knife-with-plate': forkAndKnifeWithPlate,
+  'french-fries': frenchFries,
   'gem-stone': gemStone,
   hamburger,
   hedgehog,
   'high-voltage': highVoltage,
-  'honey-pot': honeyPot,
   honeybee,
   'hot-beverage': hotBeverage,
   house,
@@ -73,7 +74,6 @@ export const REVEAL_ILLUSTRATIONS = {
   peacock,
   pizza,
   popcorn,
-  'poultry-leg': poultryLeg,
   'red-heart': redHeart,
   'running-shoe': runningShoe,
   'shallow-pan-of-food': shallowPanOfFood,

@@ -1,12 +1,16 @@
+import { formatNumber } from '@doughkeep/core/money';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { LIGHT_COLORS, RADII } from '@/constants/theme';
+import { useAppStore } from '@/context/StoreContext';
 import { useMoney } from '@/hooks/useMoney';
 
-function describeGuess({ percent, direction }) {
-  return direction === 'exact' ? 'Your guess was spot on' : `Your guess was ${percent}% off`;
+function describeGuess({ percent, direction }, locale) {
+  return direction === 'exact'
+    ? 'Your guess was spot on'
+    : `Your guess was ${formatNumber(percent, locale)}% off`;
 }
 
 const GUESS_LABELS = { low: 'You guessed low', high: 'You guessed high', exact: 'You guessed' };
@@ -29,12 +33,15 @@ function AmountBar({ label, amountText, fraction, color }) {
 /** Compares the guess with the total as `progress` rises, and states the error once it reaches 1. */
 export function GuessCard({ guess, summary, progress, countedText }) {
   const { formatAmount } = useMoney();
+  const locale = useAppStore((state) => state.locale);
   const isFinished = progress === 1;
   const maxAmount = Math.max(guess.amount, summary.total);
 
   return (
     <Card background="background">
-      <Heading aria-live="polite">{isFinished ? describeGuess(guess) : 'How close were you?'}</Heading>
+      <Heading aria-live="polite">
+        {isFinished ? describeGuess(guess, locale) : 'How close were you?'}
+      </Heading>
       <AmountBar
         label={isFinished ? GUESS_LABELS[guess.direction] : 'You guessed'}
         amountText={formatAmount(guess.amount)}
@@ -47,6 +54,11 @@ export function GuessCard({ guess, summary, progress, countedText }) {
         fraction={(summary.total * progress) / maxAmount}
         color="primary"
       />
+      {guess.direction === 'high' && summary.estimated === null && (
+        <AppText variant="caption" color="textMuted">
+          This counts only the orders you’ve added.
+        </AppText>
+      )}
     </Card>
   );
 }
