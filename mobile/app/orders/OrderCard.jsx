@@ -11,14 +11,14 @@ const MIN_TITLE_WIDTH = 110;
 
 /**
  * An order's cuisine, restaurant, total and `details`. The total moves to its own line when it would
- * squeeze the restaurant. Children follow underneath.
+ * squeeze the restaurant.
  */
-export function OrderCard({ order, details, children, ...cardProps }) {
+export function OrderCard({ order, details, background, onPress }) {
   const { formatAmount } = useMoney();
   const { fontScale } = useWindowDimensions();
 
   return (
-    <Card style={styles.card} {...cardProps}>
+    <Card background={background} style={styles.card} onPress={onPress}>
       <Row>
         <IllustrationDisc source={getCuisineIllustration(order.cuisine)} />
         <Column flex={1} gap={2}>
@@ -39,7 +39,6 @@ export function OrderCard({ order, details, children, ...cardProps }) {
           )}
         </Column>
       </Row>
-      {children}
     </Card>
   );
 }

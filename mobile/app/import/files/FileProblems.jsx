@@ -4,6 +4,7 @@ import faceWithMonocle from '@iconify-icons/fluent-emoji-flat/face-with-monocle'
 import openFileFolder from '@iconify-icons/fluent-emoji-flat/open-file-folder';
 import pageFacingUp from '@iconify-icons/fluent-emoji-flat/page-facing-up';
 import questionMark from '@iconify-icons/fluent-emoji-flat/red-question-mark';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Layout';
 import { RowCard } from '@/components/RowCard';
@@ -35,7 +36,7 @@ export function FileProblems({ outcome }) {
   const unlistedCount = lineFailures.length - MAX_LISTED_LINE_COUNT;
 
   return (
-    <>
+    <Column justify="center" style={styles.container}>
       <Column>
         <StateMessage
           source={faceWithMonocle}
@@ -57,6 +58,10 @@ export function FileProblems({ outcome }) {
           {`And ${formatCount(unlistedCount, 'more line')}`}
         </AppText>
       )}
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+});

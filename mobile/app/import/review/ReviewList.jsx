@@ -57,7 +57,14 @@ export function ReviewList({ rows, onAcceptRows, onFixRow, onEditRow, onAddOrder
           </SectionHeading>
         );
       case 'flagged':
-        return <FlaggedRow row={row} onAccept={() => onAcceptRows([row])} onEdit={() => onFixRow(row)} />;
+        return (
+          <FlaggedRow
+            row={row}
+            onAccept={() => onAcceptRows([row])}
+            onFix={() => onFixRow(row)}
+            onEdit={() => onEditRow(row)}
+          />
+        );
       case 'leftOut':
         return <LeftOutRow row={row} onAccept={() => onAcceptRows([row])} />;
       case 'toggle':
