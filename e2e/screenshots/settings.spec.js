@@ -28,3 +28,9 @@ captureScreen('settings-privacy', { route: 'Privacy' });
 captureScreen('settings-terms', { route: 'Terms' });
 
 captureScreen('settings-credits', { route: 'Credits' });
+
+captureScreen('settings-delete-locked', {
+  scenario: 'block',
+  route: 'Settings',
+  prepare: (page) => pressControl(page, 'Delete everything'),
+});

@@ -1,6 +1,4 @@
-import { Column, Row } from './Layout';
-import { ListIcon } from './ListSection';
-import { RowText } from './RowText';
+import { FactList } from './FactList';
 
 const FACTS = [
   {
@@ -25,14 +23,5 @@ const FACTS = [
 
 /** What allowing AI sends where. It is shown wherever the user can give that consent. */
 export function AiConsentFacts() {
-  return (
-    <Column gap={14}>
-      {FACTS.map(({ icon, tint, title, subtitle }) => (
-        <Row key={title} align="flex-start">
-          <ListIcon name={icon} background={tint} />
-          <RowText title={title} subtitle={subtitle} />
-        </Row>
-      ))}
-    </Column>
-  );
+  return <FactList facts={FACTS} />;
 }

@@ -7,12 +7,14 @@ import { Logo } from '@/components/Logo';
 import { Pager } from '@/components/Pager';
 import { BrandScreen } from '@/components/Screen';
 import { LIGHT_COLORS, SPACING } from '@/constants/theme';
+import { PendingDeletionNotice } from '../auth/PendingDeletionNotice';
 import { PlatformScene } from './PlatformScene';
 import { WELCOME_PANELS } from './welcomePanels';
 
 function WelcomePanel({ title: [titleStart, highlight, titleEnd], message, pictures }) {
   return (
     <Column justify="center" style={styles.panel}>
+      <PendingDeletionNotice />
       <PlatformScene pictures={pictures} />
       <Heading variant="display" align="center">
         {titleStart}

@@ -3,6 +3,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAppStore } from '@/context/StoreContext';
+import { AccountSettings } from './AccountSettings';
 import { CurrencySetting } from './CurrencySetting';
 import { DataSettings } from './DataSettings';
 import { ReminderSettings } from './ReminderSettings';
@@ -24,6 +25,7 @@ export function SettingsScreen({ navigation }) {
           onChange={(isAllowed) => updateProfile({ ai_allowed: isAllowed })}
         />
       </ListSection>
+      <AccountSettings />
       <DataSettings />
       <ListSection title="About">
         <ListItem
