@@ -3,7 +3,8 @@ import { addDays } from 'date-fns/addDays';
 import { constructFrom } from 'date-fns/constructFrom';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { z } from 'zod';
-import { instantSchema, toInstant } from '../dates/index.js';
+import { sumCreditedAmounts } from '../checkIns/index.js';
+import { instantSchema, toInstant, toLocalDate } from '../dates/index.js';
 
 export const BLOCK_LENGTHS = [30, 90, 365];
 
@@ -55,6 +56,17 @@ export function countBlockDays(block, now) {
   const fullDayCount = differenceInDays(now, block.starts_at);
   const elapsedDayCount = Math.min(Math.max(fullDayCount, 0), block.length_days - 1);
   return { elapsedDayCount, remainingDayCount: block.length_days - elapsedDayCount };
+}
+
+/** Totals the clean `checkIns` from the first date of `block` up to, but not including, its end date. */
+export function calculateBlockResults(block, checkIns, now) {
+  const [startDate, endDate] = [block.starts_at, block.ends_at].map((instant) =>
+    toLocalDate(constructFrom(now, instant)),
+  );
+  const cleanCheckIns = checkIns.filter(
+    ({ date, ordered }) => !ordered && date >= startDate && date < endDate,
+  );
+  return { cleanDayCount: cleanCheckIns.length, moneyKept: sumCreditedAmounts(cleanCheckIns) };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
 import { instantSchema, toInstant } from '../dates/index.js';
@@ -30,6 +31,13 @@ export const INITIAL_GYM_MODE = {
 
 export function isGymLockActive(gymMode, now) {
   return gymMode.lock_until !== null && toInstant(now) < gymMode.lock_until;
+}
+
+/** Returns the minutes left of an active gym lock, rounded up, and its `progress` from 0 to 1. */
+export function measureGymLock({ last_workout_end: workoutEnd, lock_until: lockUntil }, now) {
+  const remainingMinuteCount = differenceInMinutes(lockUntil, now, { roundingMethod: 'ceil' });
+  const totalMinuteCount = Math.max(remainingMinuteCount, differenceInMinutes(lockUntil, workoutEnd));
+  return { remainingMinuteCount, progress: 1 - remainingMinuteCount / totalMinuteCount };
 }
 
 export function enableGymMode(gymMode, now) {

@@ -7,8 +7,7 @@ export const DELIVERY_PACKAGE_NAMES = DELIVERY_SERVICES.flatMap((service) => ser
 
 const DELIVERY_DOMAINS = DELIVERY_SERVICES.flatMap((service) => service.domains);
 
-// Reserving room for every known domain keeps any combination of them within MAX_DOMAIN_COUNT.
-const MAX_CUSTOM_DOMAIN_COUNT = MAX_DOMAIN_COUNT - DELIVERY_DOMAINS.length;
+export const DOMAIN_LIMIT_MESSAGE = `You can block up to ${MAX_DOMAIN_COUNT} websites. Uncheck a few first.`;
 
 export const selectionSchema = z.object({
   picked_apps: z
@@ -41,6 +40,11 @@ export function isSelectionEmpty(selection) {
   return Object.values(countSelection(selection)).every((count) => count === 0);
 }
 
+export function hasSelectedApps(selection) {
+  const { appCount, categoryCount } = countSelection(selection);
+  return appCount + categoryCount > 0;
+}
+
 /** Formats the non-zero counts of `selection`: "3 apps and 27 websites". */
 export function formatSelection(selection) {
   const { appCount, categoryCount, websiteCount } = countSelection(selection);
@@ -61,9 +65,6 @@ export function createDomainField(domains) {
   const newDomainSchema = z
     .string('Enter a website, like pizzaplace.com.')
     .refine((domain) => !domains.includes(domain), 'That one’s already on your list.')
-    .refine(
-      (domain) => listCustomDomains([...domains, domain]).length <= MAX_CUSTOM_DOMAIN_COUNT,
-      `You can add up to ${MAX_CUSTOM_DOMAIN_COUNT} websites of your own.`,
-    );
+    .refine(() => domains.length < MAX_DOMAIN_COUNT, DOMAIN_LIMIT_MESSAGE);
   return z.string().transform(parseDomain).pipe(newDomainSchema);
 }

@@ -1,1 +1,3 @@
-export const BUDGET_SCREENS = [];
+import { BudgetScreen } from './BudgetScreen';
+
+export const BUDGET_SCREENS = [{ name: 'Budget', component: BudgetScreen }];

@@ -1,1 +1,3 @@
-export const GYM_SCREENS = [];
+import { GymModeScreen } from './GymModeScreen';
+
+export const GYM_SCREENS = [{ name: 'GymMode', component: GymModeScreen }];

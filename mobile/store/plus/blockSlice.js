@@ -43,7 +43,10 @@ function createBlockActions({ set, get, services: { clock, ids } }) {
       });
     },
 
-    markBlockOutcomeSeen: () => set(({ block }) => ({ block: { ...block, is_outcome_seen: true } })),
+    markBlockOutcomeSeen() {
+      const { block, now } = get();
+      if (block !== null && !isBlockActive(block, now)) set({ block: { ...block, is_outcome_seen: true } });
+    },
   };
 }
 

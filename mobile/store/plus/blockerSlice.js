@@ -1,4 +1,5 @@
 /** Keeps the phone's app blocker equal to the state: one selection, locked until one deadline. */
+import { MAX_DOMAIN_COUNT } from '@doughkeep/core/deliveryServices';
 import {
   buildLockMessage,
   EMPTY_SELECTION,
@@ -73,9 +74,10 @@ function createBlockerActions({ set, get, services: { appBlocker, clock } }) {
       return false;
     },
 
-    /** @returns {'saved'|'empty'|'weaker'} During a lock, `selection` must include the current one. */
+    /** @returns {'saved'|'empty'|'too_many_domains'|'weaker'} A lock only accepts additions. */
     saveLockSelection(selection) {
       if (isSelectionEmpty(selection)) return 'empty';
+      if (selection.domains.length > MAX_DOMAIN_COUNT) return 'too_many_domains';
       if (selectIsLocked(get()) && !appBlocker.includesSelection(selection, get().lockSelection))
         return 'weaker';
       set({ lockSelection: selection, hasLostPickedApps: false });

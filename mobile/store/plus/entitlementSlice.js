@@ -21,6 +21,10 @@ function createEntitlementActions({ set, get, services: { billing } }) {
     if (get().entitlement === cachedEntitlement) saveEntitlement(entitlement);
   }
 
+  function isPurchaseOpen() {
+    return ['purchasing', 'pending'].includes(get().purchaseStatus);
+  }
+
   async function requestPurchase(planId) {
     // Play would bill a second plan on top of a subscription that the cache does not know of.
     await refreshEntitlement();
@@ -36,12 +40,17 @@ function createEntitlementActions({ set, get, services: { billing } }) {
     refreshEntitlement,
 
     async purchasePlan(planId) {
-      if (['purchasing', 'pending'].includes(get().purchaseStatus)) return;
+      if (isPurchaseOpen()) return;
       set({ purchaseStatus: 'purchasing' });
       set({ purchaseStatus: await requestPurchase(planId).catch(() => 'failed') });
     },
 
-    resetPurchaseStatus: () => set({ purchaseStatus: 'idle' }),
+    dismissPurchaseOutcome() {
+      if (!isPurchaseOpen()) set({ purchaseStatus: 'idle' });
+    },
+
+    // The stores send no event when a pending purchase is declined.
+    abandonPendingPurchase: () => set({ purchaseStatus: 'idle' }),
 
     /** Resolves whether the store knows of an active subscription. Rejects when it is unavailable. */
     async restorePurchases() {

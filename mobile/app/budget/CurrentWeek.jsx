@@ -1,0 +1,75 @@
+import { BUDGET_WARNING_PERCENT } from '@doughkeep/core/budget';
+import greenSalad from '@iconify-icons/fluent-emoji-flat/green-salad';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Heading } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { RowCard } from '@/components/RowCard';
+import { getTint } from '@/constants/theme';
+import { useAppStore } from '@/context/StoreContext';
+import { useUndoableOrder } from '@/hooks/useCheckIns';
+import { usePlusGate } from '@/hooks/usePlusGate';
+import { OrderRow } from '../orders/OrderRow';
+import { StoredOrderSheet } from '../spending/StoredOrderSheet';
+import { OrderLoggedSheet } from '../tabs/home/OrderLoggedSheet';
+import { WeekSummaryCard } from './WeekSummaryCard';
+
+const STATUS_MESSAGES = {
+  warning: `You’ve reached ${BUDGET_WARNING_PERCENT}% of this week’s budget.`,
+  over: 'Nothing is blocked, and Monday starts fresh.',
+};
+
+/** The summary and the orders of the current budget `week`. */
+export function CurrentWeek({ week }) {
+  const isFocused = useIsFocused();
+  const { hasPlus, openPlusScreen } = usePlusGate();
+  const today = useAppStore((state) => state.today);
+  const logOrder = useAppStore((state) => state.logOrder);
+  const loggedOrder = useUndoableOrder();
+  const [selectedOrder, setSelectedOrder] = useState(null);
+
+  return (
+    <>
+      <WeekSummaryCard week={week} />
+      {week.status !== 'within' && <Notice message={STATUS_MESSAGES[week.status]} />}
+      {!hasPlus && (
+        <Notice tone="warning" message="Plus has ended, so your budget stops after Sunday.">
+          <Button label="Keep it going" variant="tonal" isCompact onPress={() => openPlusScreen('Budget')} />
+        </Notice>
+      )}
+
+      <Row gap={0} justify="space-between" wrap style={styles.heading}>
+        <Heading>This week</Heading>
+        <Button label="Log an order" icon="add" variant="link" isCompact onPress={() => logOrder(today)} />
+      </Row>
+      {week.orders.map((order, rowIndex) => (
+        <OrderRow
+          key={order.id}
+          order={order}
+          background={getTint(rowIndex)}
+          onPress={() => setSelectedOrder(order)}
+        />
+      ))}
+      {week.orders.length === 0 && (
+        <RowCard
+          background="tintGreen"
+          illustration={greenSalad}
+          title="No orders yet"
+          subtitle="Any you log or import this week show up here."
+        />
+      )}
+
+      {selectedOrder && <StoredOrderSheet order={selectedOrder} onClose={() => setSelectedOrder(null)} />}
+      {isFocused && loggedOrder && !selectedOrder && (
+        <OrderLoggedSheet key={loggedOrder.id} order={loggedOrder} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginRight: -12, marginVertical: -4 },
+});

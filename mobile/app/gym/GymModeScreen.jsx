@@ -1,0 +1,80 @@
+import flexedBiceps from '@iconify-icons/fluent-emoji-flat/flexed-biceps';
+import locked from '@iconify-icons/fluent-emoji-flat/locked';
+import runningShoe from '@iconify-icons/fluent-emoji-flat/running-shoe';
+import { useEffect } from 'react';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useAppStore } from '@/context/StoreContext';
+import { useGymMode } from '@/hooks/useGymMode';
+import { useBlockerStatus } from '@/hooks/useLock';
+import { usePlusGate } from '@/hooks/usePlusGate';
+import { AdmitOrderButton } from '../lock/AdmitOrderButton';
+import { IntroductionCard } from '../lock/IntroductionCard';
+import { LockProblemCard } from '../lock/LockProblemCard';
+import { LOCK_PROBLEMS } from '../lock/lockProblems';
+import { SelectionCard } from '../lock/SelectionCard';
+import { PlusRequiredScreen } from '../paywall/PlusRequiredScreen';
+import { HungryCard } from '../tabs/cook/HungryCard';
+import { GymControls } from './GymControls';
+import { GymLockCard } from './GymLockCard';
+
+const DESCRIPTION = 'Delivery apps lock for a few hours after you train, right when you’re hungriest.';
+
+function LeadCard() {
+  const { isOn, isGymLocked } = useGymMode();
+  const problem = LOCK_PROBLEMS[useBlockerStatus()];
+
+  if (problem && (isOn || isGymLocked)) return <LockProblemCard problem={problem} />;
+  if (isGymLocked) return <GymLockCard />;
+  return (
+    <IntroductionCard
+      background="accent"
+      illustration={flexedBiceps}
+      title="Don’t undo the workout"
+      message={DESCRIPTION}
+    />
+  );
+}
+
+export function GymModeScreen({ navigation }) {
+  const { hasPlus } = usePlusGate();
+  const { isGymLocked, hasLostAccess } = useGymMode();
+  const syncWorkouts = useAppStore((state) => state.syncWorkouts);
+  const disableGymMode = useAppStore((state) => state.disableGymMode);
+
+  useEffect(() => {
+    syncWorkouts();
+  }, [syncWorkouts]);
+
+  if (!hasPlus && !isGymLocked) {
+    return (
+      <PlusRequiredScreen
+        featureName="Gym mode"
+        message={DESCRIPTION}
+        source={flexedBiceps}
+        leftSource={runningShoe}
+        rightSource={locked}
+        background="tintPurple"
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Gym mode" onBack={navigation.goBack} />}
+      footer={isGymLocked && <AdmitOrderButton />}
+    >
+      <LeadCard />
+      {isGymLocked && <HungryCard />}
+      {hasPlus ? (
+        <GymControls />
+      ) : (
+        <Notice message="Plus has ended. This lock finishes, and no new one starts." />
+      )}
+      <SelectionCard />
+      {hasLostAccess && <Button label="Stop using gym mode" variant="text" onPress={disableGymMode} />}
+    </Screen>
+  );
+}

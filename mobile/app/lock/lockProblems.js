@@ -1,0 +1,13 @@
+/** The text for each blocker status that keeps a lock from working. */
+export const LOCK_PROBLEMS = {
+  needs_permission: {
+    title: 'Blocking is switched off',
+    message: 'Doughkeep doesn’t have permission on this phone, so delivery apps open as usual.',
+    actionLabel: 'Turn blocking on',
+  },
+  needs_selection: {
+    title: 'Choose your apps again',
+    message: 'This phone doesn’t know which delivery apps to block yet.',
+    actionLabel: 'Choose apps',
+  },
+};

@@ -1,0 +1,89 @@
+import hourglassNotDone from '@iconify-icons/fluent-emoji-flat/hourglass-not-done';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { StateMessage } from '@/components/StateMessage';
+import { showToast } from '@/components/ToastHost';
+import { useServices } from '@/context/ServicesContext';
+import { useAppStore } from '@/context/StoreContext';
+import { useAsyncResult } from '@/hooks/useAsyncResult';
+import { useIsShortWindow } from '../reveal/useIsShortWindow';
+import { PaywallLayout } from './PaywallLayout';
+import { PlanOptions } from './PlanOptions';
+import { PlusFeatures } from './PlusFeatures';
+import { PurchaseButton } from './PurchaseButton';
+import { useRestorePurchases } from './useRestorePurchases';
+
+/** Leaves for `nextRoute`, or else the previous screen, after a purchase, a restore or a late approval. */
+function useSubscriberRedirect(navigation, nextRoute) {
+  const { haptics } = useServices();
+  const hasPlus = useAppStore((state) => state.entitlement.active);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasPlus) return;
+      haptics.playSuccess();
+      showToast('Welcome to Plus');
+      if (!nextRoute) navigation.goBack();
+      // popTo returns to a route that is already in the stack, and otherwise replaces this one.
+      else navigation.popTo(nextRoute.name, nextRoute.params);
+    }, [haptics, hasPlus, navigation, nextRoute]),
+  );
+}
+
+export function PaywallScreen({ navigation, route }) {
+  const { billing } = useServices();
+  const isCompact = useIsShortWindow();
+  const isPending = useAppStore((state) => state.purchaseStatus === 'pending');
+  const dismissPurchaseOutcome = useAppStore((state) => state.dismissPurchaseOutcome);
+  const abandonPendingPurchase = useAppStore((state) => state.abandonPendingPurchase);
+  const restorePurchases = useRestorePurchases();
+  const { status, value: plans, retryLoad } = useAsyncResult(billing.getPlans);
+  const [chosenPlan, setChosenPlan] = useState(null);
+  useSubscriberRedirect(navigation, route.params?.nextRoute);
+  useEffect(
+    () => navigation.addListener('beforeRemove', dismissPurchaseOutcome),
+    [dismissPurchaseOutcome, navigation],
+  );
+
+  const layoutProps = { isCompact, onClose: () => navigation.goBack() };
+
+  if (isPending) {
+    return (
+      <PaywallLayout {...layoutProps}>
+        <StateMessage
+          source={hourglassNotDone}
+          title="Waiting for approval"
+          message="The store is still confirming your purchase. Plus switches on by itself when it goes through."
+        >
+          <Button label="Got it" onPress={layoutProps.onClose} />
+          <Button label="It was declined, start over" variant="text" onPress={abandonPendingPurchase} />
+        </StateMessage>
+      </PaywallLayout>
+    );
+  }
+
+  const selectedPlan = chosenPlan ?? plans?.[0];
+  const footer = (
+    <>
+      {status === 'loading' && <Button label="Subscribe" isDisabled />}
+      {status === 'failed' && <Button label="Try again" onPress={retryLoad} />}
+      {status === 'ready' && <PurchaseButton plan={selectedPlan} />}
+      <Row gap={0} justify="center" wrap>
+        <Button label="Restore" variant="text" isCompact onPress={restorePurchases} />
+        <Button label="Terms" variant="text" isCompact onPress={() => navigation.navigate('Terms')} />
+        <Button label="Privacy" variant="text" isCompact onPress={() => navigation.navigate('Privacy')} />
+      </Row>
+    </>
+  );
+
+  // A short window shows the plans first, so that both prices are visible without scrolling.
+  return (
+    <PaywallLayout footer={footer} {...layoutProps}>
+      {!isCompact && <PlusFeatures />}
+      <PlanOptions status={status} plans={plans} selectedPlan={selectedPlan} onSelect={setChosenPlan} />
+      {isCompact && <PlusFeatures />}
+    </PaywallLayout>
+  );
+}

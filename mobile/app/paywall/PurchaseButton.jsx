@@ -1,0 +1,38 @@
+import { formatCount } from '@doughkeep/core/text';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Layout';
+import { useAppStore } from '@/context/StoreContext';
+import { formatPlanPrice } from './planText';
+
+const OUTCOMES = {
+  cancelled: { color: 'textMuted', message: 'Purchase canceled. You weren’t charged.' },
+  failed: {
+    color: 'danger',
+    message: 'That didn’t go through. Try again, or tap Restore if you were charged.',
+  },
+};
+
+/** Buys `plan`. The outcome of an unsuccessful attempt is above the button, and the renewal terms below. */
+export function PurchaseButton({ plan }) {
+  const outcome = OUTCOMES[useAppStore((state) => state.purchaseStatus)];
+  const purchasePlan = useAppStore((state) => state.purchasePlan);
+  const trialText = plan.trialDays ? `Free for ${formatCount(plan.trialDays, 'day')}, then ` : '';
+
+  return (
+    <Column gap={8}>
+      {outcome && (
+        <AppText role="alert" aria-live="polite" variant="captionStrong" color={outcome.color} align="center">
+          {outcome.message}
+        </AppText>
+      )}
+      <Button
+        label={plan.trialDays ? 'Start my free trial' : 'Subscribe'}
+        onPress={() => purchasePlan(plan.id)}
+      />
+      <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+        {`${trialText}${formatPlanPrice(plan)}.\nRenews automatically until you cancel.`}
+      </AppText>
+    </Column>
+  );
+}

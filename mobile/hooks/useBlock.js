@@ -1,0 +1,10 @@
+import { getBlockStatus } from '@doughkeep/core/locks';
+import { useAppStore } from '@/context/StoreContext';
+
+/** `status` is that of getBlockStatus, except that a block whose outcome has been seen counts as "none". */
+export function useBlock() {
+  return useAppStore(({ block, now }) => {
+    const status = getBlockStatus(block, now);
+    return { block, now, status: status !== 'active' && block?.is_outcome_seen ? 'none' : status };
+  });
+}
