@@ -45,6 +45,14 @@ test('a queued photo is deleted after it is read', async () => {
   expect(await services.photos.listPhotoNames()).toEqual([]);
 });
 
+test('a photo that is read before the next save completes is deleted', async () => {
+  const { store, services } = await launchWithPhotoResponse({ ingredients: ['egg'] });
+
+  await submitPhoto(store);
+
+  expect(await services.photos.listPhotoNames()).toEqual([]);
+});
+
 test('a response with a failure_code fails the request', async () => {
   const { store } = await launchWithPhotoResponse({ ingredients: [], failure_code: 'unreadable' });
 
