@@ -6,6 +6,7 @@ import { useAppStore } from '@/context/StoreContext';
 import { AccountSettings } from './AccountSettings';
 import { CurrencySetting } from './CurrencySetting';
 import { DataSettings } from './DataSettings';
+import { PlusSettings } from './PlusSettings';
 import { ReminderSettings } from './ReminderSettings';
 
 export function SettingsScreen({ navigation }) {
@@ -14,6 +15,7 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
+      <PlusSettings />
       <ReminderSettings />
       <ListSection title="Preferences">
         <CurrencySetting />
