@@ -1,16 +1,19 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from './Chip';
 
-/** One choice among `options` (`[{value, label}]`). The chips fill the row, or scroll when they overflow it. */
-export function ChipRow({ options, value, onChange }) {
+/**
+ * One choice among `options` (`[{value, label}]`). The chips fill the row, or scroll through the
+ * `parentPadding` on each side when they overflow it.
+ */
+export function ChipRow({ options, value, parentPadding, onChange }) {
   return (
     <ScrollView
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}
+      style={[styles.row, { marginHorizontal: -parentPadding }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: parentPadding }]}
     >
       {options.map((option) => (
         <View key={option.value} style={styles.option}>

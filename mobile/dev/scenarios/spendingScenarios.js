@@ -1,3 +1,4 @@
+import { buildOrder } from '@doughkeep/core/orders';
 import { seedOnboardedUser, seedOrderHistory } from './baseScenarios';
 
 /** Three $30 orders a week for two years, and no stored order. */
@@ -32,16 +33,6 @@ function seedLargeSpending(context) {
   context.store.getState().changeCurrency('IDR', { shouldConvert: true });
 }
 
-const UNKNOWN_DETAILS = {
-  restaurant: null,
-  cuisine: null,
-  date: null,
-  time: null,
-  food_amount: null,
-  fees: null,
-  tips: null,
-};
-
 export const SPENDING_SCENARIOS = {
   estimate: seedEstimate,
   'estimate-and-order': seedEstimateWithCheckInOrder,
@@ -50,6 +41,10 @@ export const SPENDING_SCENARIOS = {
     seedImport(context, {
       getChanges: ({ total }) => ({ fees: 4_49, tips: 3_00, food_amount: total - 7_49 }),
     }),
-  'totals-only': (context) => seedImport(context, { orderCount: 2, getChanges: () => UNKNOWN_DETAILS }),
+  'totals-only': (context) =>
+    seedImport(context, {
+      orderCount: 2,
+      getChanges: ({ id, total, source }) => buildOrder({ id, total, source }),
+    }),
   'large-spending': seedLargeSpending,
 };

@@ -13,6 +13,7 @@ import { TextField } from '@/components/TextField';
 import { useMoney } from '@/hooks/useMoney';
 import { useIsShortWindow } from '../useIsShortWindow';
 
+const CARD_PADDING = 12;
 const QUANTITY_SUGGESTIONS = ['1', '2', '3', '5'].map((text) => ({ value: text, label: text }));
 
 /** A `Field` above chips that fill it. A short window omits the chips, so that all three questions fit. */
@@ -27,6 +28,7 @@ function QuestionCard({ form, name, Field, illustration, tint, suggestions, ...f
       {!isShortWindow && (
         <ChipRow
           options={suggestions}
+          parentPadding={CARD_PADDING}
           value={form.texts[name]}
           onChange={(text) => form.setText(name, text)}
         />
@@ -73,6 +75,6 @@ export function EstimateFields({ form }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, padding: 12 },
+  card: { gap: 8, padding: CARD_PADDING },
   field: { flex: 1 },
 });

@@ -56,7 +56,7 @@ export function GuessCard({ guess, summary, progress, countedText }) {
       />
       {guess.direction === 'high' && summary.estimated === null && (
         <AppText variant="caption" color="textMuted">
-          This counts only the orders you’ve added.
+          Only the orders you’ve added count.
         </AppText>
       )}
     </Card>
