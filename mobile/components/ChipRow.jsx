@@ -1,11 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
 import { Chip } from './Chip';
 
 /**
  * One choice among `options` (`[{value, label}]`). The chips fill the row, or scroll through the
  * `parentPadding` on each side when they overflow it.
  */
-export function ChipRow({ options, value, parentPadding, onChange }) {
+export function ChipRow({ options, value, parentPadding = SPACING.page, onChange }) {
   return (
     <ScrollView
       horizontal

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { ChipRow } from '@/components/ChipRow';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
-import { SPACING } from '@/constants/theme';
 import { useHasSpending } from '@/hooks/useHasSpending';
 import { usePeriodSpending } from '@/hooks/usePeriodSpending';
 import { CuisinesCard } from './CuisinesCard';
@@ -29,9 +28,7 @@ function PeriodInsights() {
 
   return (
     <>
-      {hasDatedOrders && (
-        <ChipRow options={PERIODS} value={period} parentPadding={SPACING.page} onChange={setPeriod} />
-      )}
+      {hasDatedOrders && <ChipRow options={PERIODS} value={period} onChange={setPeriod} />}
       <TotalCard key={period} summary={summary} monthPages={monthPages} />
       {insights.cuisines.length > 0 && <CuisinesCard cuisines={insights.cuisines} />}
       <InsightTiles insights={insights} />

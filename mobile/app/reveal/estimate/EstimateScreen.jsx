@@ -1,10 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { BrandScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { showToast } from '@/components/ToastHost';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useEstimateForm } from '@/hooks/useEstimateForm';
 import { useOpenReveal } from '@/hooks/useOpenReveal';
 import { EstimateFields } from './EstimateFields';
@@ -15,17 +13,13 @@ export function EstimateScreen({ navigation, route }) {
   const isForCheckIn = route.params?.isForCheckIn ?? false;
   const openReveal = useOpenReveal();
   const form = useEstimateForm({ onSaved: handleSaved });
-  const [blockedAction, setBlockedAction] = useState(null);
-  // handleSaved navigates before the next render could switch the guard off.
-  const isSavedRef = useRef(false);
-
-  usePreventRemove(form.hasUnsavedChanges, ({ data: { action } }) => {
-    if (isSavedRef.current) navigation.dispatch(action);
-    else setBlockedAction(action);
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.hasUnsavedChanges, {
+    title: 'Leave the estimate?',
+    message: 'Your answers won’t be saved.',
   });
 
   function handleSaved() {
-    isSavedRef.current = true;
+    allowLeaving();
     if (isForCheckIn) {
       navigation.goBack();
       showToast('All set. You can check in now.');
@@ -34,37 +28,18 @@ export function EstimateScreen({ navigation, route }) {
     }
   }
 
-  function handleDiscard() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
   const header = (
     <>
       <ScreenHeader title="Quick estimate" buttonBackground="track" onBack={navigation.goBack} />
       <EstimatePreview estimate={form.draftEstimate} isForCheckIn={isForCheckIn} />
     </>
   );
+  const submitLabel = isForCheckIn ? 'Save estimate' : 'Reveal my total';
 
   return (
-    <BrandScreen
-      header={header}
-      footer={
-        <Button label={isForCheckIn ? 'Save estimate' : 'Reveal my total'} onPress={form.submitEstimate} />
-      }
-    >
+    <BrandScreen header={header} footer={<Button label={submitLabel} onPress={form.submitEstimate} />}>
       <EstimateFields form={form} />
-      {blockedAction && (
-        <ConfirmSheet
-          title="Leave the estimate?"
-          message="Your answers won’t be saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={handleDiscard}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      {discardSheet}
     </BrandScreen>
   );
 }
