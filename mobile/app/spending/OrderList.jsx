@@ -49,6 +49,7 @@ export function OrderList({ sections, onSelectOrder }) {
         />
       }
       stickySectionHeadersEnabled
+      initialNumToRender={16}
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
