@@ -1,7 +1,10 @@
 /** The date of the `unitsPerUsd` values, which come from the @fawazahmed0/currency-api data set. */
 export const EXCHANGE_RATE_DATE = '2026-09-29';
 
-/** Supported currencies by ISO 4217 code. `exponent` is the number of minor-unit digits. */
+/**
+ * Supported currencies by ISO 4217 code. `exponent` is the number of minor-unit digits. With
+ * `isMinorUnitUnused`, amounts are stored with those digits and shown without them.
+ */
 export const CURRENCIES = {
   USD: { name: 'US dollar', symbol: '$', exponent: 2, unitsPerUsd: 1 },
   EUR: { name: 'Euro', symbol: '€', exponent: 2, unitsPerUsd: 0.8802 },
@@ -18,7 +21,7 @@ export const CURRENCIES = {
   MYR: { name: 'Malaysian ringgit', symbol: 'RM', exponent: 2, unitsPerUsd: 4.083 },
   THB: { name: 'Thai baht', symbol: '฿', exponent: 2, unitsPerUsd: 33.63 },
   PHP: { name: 'Philippine peso', symbol: '₱', exponent: 2, unitsPerUsd: 62.52 },
-  IDR: { name: 'Indonesian rupiah', symbol: 'Rp', exponent: 2, unitsPerUsd: 18020 },
+  IDR: { name: 'Indonesian rupiah', symbol: 'Rp', exponent: 2, unitsPerUsd: 18020, isMinorUnitUnused: true },
   VND: { name: 'Vietnamese dong', symbol: '₫', exponent: 0, unitsPerUsd: 25950 },
   PKR: { name: 'Pakistani rupee', symbol: 'Rs', exponent: 2, unitsPerUsd: 277.1 },
   AED: { name: 'UAE dirham', symbol: 'AED', exponent: 2, unitsPerUsd: 3.672 },

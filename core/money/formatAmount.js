@@ -33,7 +33,8 @@ function attachSymbol(numberText, currency) {
 }
 
 function getFractionDigits(amount, currency) {
-  return Number.isInteger(toMajorUnits(amount, currency)) ? 0 : CURRENCIES[currency].exponent;
+  const { exponent, isMinorUnitUnused } = CURRENCIES[currency];
+  return isMinorUnitUnused || Number.isInteger(toMajorUnits(amount, currency)) ? 0 : exponent;
 }
 
 function formatWithDigits(amount, currency, locale, fractionDigits) {

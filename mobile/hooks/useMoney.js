@@ -2,9 +2,9 @@ import { formatAmount, formatCompactAmount, formatRoundedAmount } from '@doughke
 import { useMemo } from 'react';
 import { useAppStore } from '@/context/StoreContext';
 
-/** Returns the profile currency, and core's amount formatters bound to it and to the device locale. */
-export function useMoney() {
-  const currency = useAppStore((state) => state.profile.currency);
+/** Returns core's amount formatters, bound to the device locale and the profile or `otherCurrency`. */
+export function useMoney(otherCurrency) {
+  const currency = useAppStore((state) => otherCurrency ?? state.profile.currency);
   const locale = useAppStore((state) => state.locale);
 
   return useMemo(

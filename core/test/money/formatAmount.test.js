@@ -9,6 +9,7 @@ const CASES = [
   [formatAmount, 2000, 'JPY', 'ja-JP', '¥2,000'],
   [formatAmount, 12345650, 'INR', 'en-IN', '₹1,23,456.50'],
   [formatAmount, 12500000000, 'IDR', 'id-ID', 'Rp125.000.000'],
+  [formatAmount, 22362820, 'IDR', 'id-ID', 'Rp223.628'],
   [formatAmount, 12900, 'SEK', 'en-US', '129\u00a0kr'],
   [formatAmount, 4500, 'AED', 'ar-EG', 'AED\u00a045'],
   [formatRoundedAmount, 648150, 'USD', 'en-US', '$6,482'],

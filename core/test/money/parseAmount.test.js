@@ -3,6 +3,9 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { CURRENCY_CODES, formatAmount, formatAmountInput, parseAmount } from '../../money/index.js';
 
+// Formatting rounds rupiah to whole units.
+const EXACT_CURRENCIES = fc.constantFrom(...CURRENCY_CODES.filter((code) => code !== 'IDR'));
+
 const VALID_CASES = [
   ['1.355,90€', 'EUR', 135590],
   ['1,355.90', 'USD', 135590],
@@ -47,7 +50,7 @@ test('parseAmount returns null or a safe integer for arbitrary text', () => {
 
 test('parseAmount reads back the output of formatAmountInput', () => {
   fc.assert(
-    fc.property(fc.nat(), fc.constantFrom(...CURRENCY_CODES), (amount, currency) => {
+    fc.property(fc.nat(), EXACT_CURRENCIES, (amount, currency) => {
       assert.equal(parseAmount(formatAmountInput(amount, currency), currency), amount);
     }),
     { seed: 1 },
@@ -57,7 +60,7 @@ test('parseAmount reads back the output of formatAmountInput', () => {
 test('parseAmount reads back the output of formatAmount in each separator style', () => {
   const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'en-IN', 'de-CH');
   fc.assert(
-    fc.property(fc.nat(), fc.constantFrom(...CURRENCY_CODES), locales, (amount, currency, locale) => {
+    fc.property(fc.nat(), EXACT_CURRENCIES, locales, (amount, currency, locale) => {
       assert.equal(parseAmount(formatAmount(amount, currency, locale), currency), amount);
     }),
     { seed: 1, numRuns: 500 },
