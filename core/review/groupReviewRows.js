@@ -5,7 +5,8 @@ import { getRowFlag } from './draftEdits.js';
 
 const LEFT_OUT_EXCLUSIONS = ['duplicate', 'already_saved', 'cancelled'];
 
-function sortNewestFirst(rows) {
+/** Sorts `{order}` rows by date and time, with undated rows last. */
+export function sortNewestFirst(rows) {
   return rows
     .map((row) => ({ row, sortKey: `${row.order.date ?? ''} ${row.order.time ?? ''}` }))
     .sort((first, second) => Number(first.sortKey < second.sortKey) - Number(first.sortKey > second.sortKey))

@@ -1,54 +1,15 @@
 import { formatDate } from '@doughkeep/core/dates';
 import { useState } from 'react';
 import { AmountField } from '@/components/AmountField';
-import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Column, EqualRow, Row } from '@/components/Layout';
+import { EditSheetFooter } from '@/components/EditSheetFooter';
+import { EqualRow } from '@/components/Layout';
 import { TextField } from '@/components/TextField';
 import { getCuisineIllustration } from '@/constants/cuisineIllustrations';
-import { SIZES } from '@/constants/theme';
 import { useOrderForm } from '@/hooks/useOrderForm';
 import { CuisineSheet } from './CuisineSheet';
 import { DateSheet } from './DateSheet';
 import { PickerField } from './PickerField';
-
-function OrderActions({ onSave, onDelete }) {
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-
-  if (isConfirmingDelete) {
-    return (
-      <>
-        <AppText role="alert" variant="strong" align="center">
-          Delete this order?
-        </AppText>
-        <EqualRow>
-          <Button label="Keep it" variant="outline" onPress={() => setIsConfirmingDelete(false)} />
-          <Button label="Delete" variant="danger" onPress={onDelete} />
-        </EqualRow>
-      </>
-    );
-  }
-
-  return (
-    <Row>
-      {onDelete && (
-        <IconButton
-          icon="trash-outline"
-          label="Delete order"
-          background="tintRed"
-          color="danger"
-          size={SIZES.button}
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-      )}
-      <Column flex={1}>
-        <Button label="Save order" onPress={onSave} />
-      </Column>
-    </Row>
-  );
-}
 
 /**
  * Edits a stored or draft `order`, or adds one when there is none. `onSave(fields)` and the optional
@@ -72,7 +33,15 @@ export function OrderSheet({ order, isDateLocked, onSave, onDelete, onClose, chi
   return (
     <BottomSheet
       title={order ? 'Edit order' : 'Add an order'}
-      footer={<OrderActions onSave={submitOrder} onDelete={onDelete} />}
+      footer={
+        <EditSheetFooter
+          label="Save order"
+          deleteLabel="Delete order"
+          deleteQuestion="Delete this order?"
+          onPress={submitOrder}
+          onDelete={onDelete}
+        />
+      }
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
     >
