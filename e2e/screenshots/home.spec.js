@@ -7,6 +7,8 @@ function denyNotifications(page) {
 
 captureScreen('home-streak', { scenario: 'streak' });
 
+captureScreen('home-relapse', { scenario: 'relapse' });
+
 captureScreen('home-first-day', { scenario: 'history' });
 
 captureScreen('home-clean-day', { scenario: 'streak', prepare: (page) => pressControl(page, 'No') });

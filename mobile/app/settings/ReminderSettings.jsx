@@ -1,7 +1,6 @@
 import { REMINDER_TIMES } from '@doughkeep/core/checkIns';
 import { formatTime } from '@doughkeep/core/dates';
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Layout';
+import { ChipRow } from '@/components/ChipRow';
 import { ListIcon, ListSection } from '@/components/ListSection';
 import { Stepper } from '@/components/Stepper';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -9,7 +8,11 @@ import { useAppStore } from '@/context/StoreContext';
 import { useReminder } from '@/hooks/useReminder';
 import { ReminderBlockedCard } from './ReminderBlockedCard';
 
-const SUGGESTED_TIMES = ['19:00', '21:00', '23:00'];
+const TIME_OPTIONS = [
+  { value: '19:00', label: '7 pm' },
+  { value: '21:00', label: '9 pm' },
+  { value: '23:00', label: '11 pm' },
+];
 
 function ReminderTimePicker({ time, onChange }) {
   return (
@@ -22,16 +25,7 @@ function ReminderTimePicker({ time, onChange }) {
         max={REMINDER_TIMES.length - 1}
         onChange={(timeIndex) => onChange(REMINDER_TIMES[timeIndex])}
       />
-      <Row role="radiogroup" aria-label="Reminder time" gap={8} justify="center" wrap>
-        {SUGGESTED_TIMES.map((suggestedTime) => (
-          <Chip
-            key={suggestedTime}
-            label={formatTime(suggestedTime).replace(':00', '')}
-            isSelected={suggestedTime === time}
-            onPress={() => onChange(suggestedTime)}
-          />
-        ))}
-      </Row>
+      <ChipRow options={TIME_OPTIONS} value={time} onChange={onChange} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { seedOnboardedUser, seedOrderHistory } from './baseScenarios';
 import GOAL_PHOTOS from './goalPhotos/goalPhotos.json';
 
 /** Replaces the check-ins with `dayCount` clean days, the last of them `lastDayOffset` days from today. */
-export function seedCleanDays({ store }, { dayCount, lastDayOffset = -1 }) {
+function seedCleanDays({ store }, { dayCount, lastDayOffset = -1 }) {
   const { today, profile } = store.getState();
   const checkIns = Array.from({ length: dayCount }, (_, dayIndex) => ({
     date: addDaysToDate(today, lastDayOffset - dayCount + 1 + dayIndex),

@@ -39,6 +39,14 @@ test('a double tap on "Save goal" adds one goal', async () => {
   expect(store.getState().goals).toHaveLength(1);
 });
 
+test('adding a second goal without an entitlement opens the paywall', async () => {
+  await renderGoals('streak');
+
+  await pressControl(/Line up another goal/);
+
+  expect(getCurrentRouteName()).toBe('Paywall');
+});
+
 test('the position chips reorder the goals', async () => {
   const { store } = await renderGoals('subscriber');
 

@@ -58,6 +58,14 @@ test('"Log an order for yesterday" amends the "No" of yesterday', async () => {
   expect(store.getState().checkIns.at(-1)).toEqual({ date: '2027-01-07', ordered: true, credited_amount: 0 });
 });
 
+test('"Log an order for yesterday" is disabled during the feedback on a back-filled "No"', async () => {
+  await renderApp({ scenario: 'missed-yesterday' });
+
+  await pressControl('No, for yesterday');
+
+  expect(screen.getByRole('button', { name: 'Log an order for yesterday' })).toBeDisabled();
+});
+
 test('the order sheet saves a corrected total', async () => {
   const { store } = await renderApp({ scenario: 'streak' });
 

@@ -19,7 +19,7 @@ export function GoalScene({ goal }) {
       <View style={[styles.circle, styles.disc, { backgroundColor: colors.white }]}>
         <View style={{ height: `${calculateProgressPercentage(goal)}%`, backgroundColor: colors.brand }} />
       </View>
-      <Illustration source={getGoalIllustration(goal.name)} size={96} />
+      <Illustration source={getGoalIllustration(goal.name)} size={86} />
       <Illustration source={coin} size={36} style={styles.coin} />
       <Illustration source={sparkles} size={40} style={styles.sparkles} />
     </View>
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', aspectRatio: 1, borderRadius: RADII.pill },
   outerHalo: { width: 310 },
   innerHalo: { width: 230 },
-  disc: { width: 148, justifyContent: 'flex-end', overflow: 'hidden' },
+  disc: { height: '62%', justifyContent: 'flex-end', overflow: 'hidden' },
   coin: { position: 'absolute', left: '7%', bottom: '12%', transform: [{ rotate: '-14deg' }] },
   sparkles: { position: 'absolute', right: '6%', top: '34%' },
 });

@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { AmountField } from '@/components/AmountField';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
-import { Chip } from '@/components/Chip';
-import { Column, Row } from '@/components/Layout';
+import { ChipRow } from '@/components/ChipRow';
+import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
@@ -12,23 +12,22 @@ import { useMoney } from '@/hooks/useMoney';
 import { GoalPhotoField } from './GoalPhotoField';
 import { GoalSheetFooter } from './GoalSheetFooter';
 
-const POSITION_LABELS = ['First', 'Second', 'Third'];
+const POSITION_OPTIONS = [
+  { value: 1, label: 'First' },
+  { value: 2, label: 'Second' },
+  { value: 3, label: 'Third' },
+];
 
 function PositionField({ control, positionCount }) {
   const { field } = useController({ control, name: 'position' });
   return (
     <Column gap={8}>
       <AppText variant="strong">Save for this one</AppText>
-      <Row role="radiogroup" aria-label="Save for this one" gap={8} wrap>
-        {POSITION_LABELS.slice(0, positionCount).map((label, index) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={field.value === index + 1}
-            onPress={() => field.onChange(index + 1)}
-          />
-        ))}
-      </Row>
+      <ChipRow
+        options={POSITION_OPTIONS.slice(0, positionCount)}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Column>
   );
 }

@@ -37,9 +37,18 @@ function useCardText(date, checkIn) {
   };
 }
 
-function LogOrderButton({ label, date }) {
+function LogOrderButton({ label, date, isDisabled }) {
   const logOrder = useAppStore((state) => state.logOrder);
-  return <Button label={label} variant="link" isCompact style={styles.link} onPress={() => logOrder(date)} />;
+  return (
+    <Button
+      label={label}
+      variant="link"
+      isCompact
+      isDisabled={isDisabled}
+      style={styles.link}
+      onPress={() => logOrder(date)}
+    />
+  );
 }
 
 /** The main question of Home. `date` is today, or yesterday in the first hours after midnight. */
@@ -51,6 +60,8 @@ export function CheckInCard({ date }) {
   const checkIn = useCheckIn(date);
   const wasYesterdayClean = useCheckIn(yesterday)?.ordered === false;
   const { title, message } = useCardText(date, checkIn);
+  // Answering the card below moves the link to where the second press of a double tap would land.
+  const isBackfilling = useAppStore((state) => state.celebratedDate === addDaysToDate(date, -1));
 
   return (
     <Card>
@@ -61,9 +72,9 @@ export function CheckInCard({ date }) {
         </AppText>
       </Column>
       <AnswerButtons date={date} />
-      {checkIn && <LogOrderButton label="Log an order" date={date} />}
+      {checkIn && <LogOrderButton label="Log an order" date={date} isDisabled={isBackfilling} />}
       {!checkIn && wasYesterdayClean && (
-        <LogOrderButton label="Log an order for yesterday" date={yesterday} />
+        <LogOrderButton label="Log an order for yesterday" date={yesterday} isDisabled={isBackfilling} />
       )}
     </Card>
   );

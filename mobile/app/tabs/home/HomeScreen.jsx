@@ -1,5 +1,8 @@
 import { formatDate, NIGHT_END_HOUR } from '@doughkeep/core/dates';
 import { useIsFocused } from '@react-navigation/native';
+import { LockAlertCard } from '@/app/block/LockAlertCard';
+import { PlusStatusCards } from '@/app/block/PlusStatusCards';
+import { BudgetLeadCard } from '@/app/budget/BudgetLeadCard';
 import { PendingImportCard } from '@/app/import/PendingImportCard';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
@@ -20,7 +23,7 @@ import { StreakCard } from './StreakCard';
 function getGreeting(hour) {
   if (hour < NIGHT_END_HOUR) return 'Still up?';
   if (hour < 12) return 'Good morning';
-  return hour < 17 ? 'Good afternoon' : 'Good evening';
+  return hour < 17 ? 'Hello there' : 'Good evening';
 }
 
 export function HomeScreen({ navigation }) {
@@ -47,12 +50,15 @@ export function HomeScreen({ navigation }) {
   return (
     <>
       <Screen header={header}>
+        <LockAlertCard />
+        <BudgetLeadCard />
         <StreakCard />
         {hasDailySpend ? <CheckInCard date={promptDate} /> : <EstimateRequiredCard />}
         {hasDailySpend && backfillDate && <BackfillCard date={backfillDate} />}
         <ReminderOfferCard />
         <PendingImportCard />
         <GoalProgressCard />
+        <PlusStatusCards />
         <HungryCard />
       </Screen>
       {isFocused && undoableOrder && <OrderLoggedSheet key={undoableOrder.id} order={undoableOrder} />}
