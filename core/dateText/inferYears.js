@@ -61,6 +61,18 @@ function inferNewestFirst(printedDates, referenceDate) {
   });
 }
 
+/** Of two dates in the wrong order, either may be the misread one. */
+function flagMisplacedDates(results) {
+  const datedResults = results.filter(({ date }) => date !== null);
+  return results.map((result) => {
+    const index = datedResults.indexOf(result);
+    const isMisplaced =
+      index !== -1 &&
+      (result.date > datedResults[index - 1]?.date || result.date < datedResults[index + 1]?.date);
+    return isMisplaced ? { ...result, isAmbiguous: true } : result;
+  });
+}
+
 /** Counts the results that are unknown or ambiguous. */
 export function countDoubts(results) {
   return results.filter(({ date, isAmbiguous }) => date === null || isAmbiguous).length;
@@ -68,8 +80,10 @@ export function countDoubts(results) {
 
 /** Completes a list's dates as newest first, or as oldest first when only that removes several doubts. */
 export function inferYears(printedDates, referenceDate) {
-  const newestFirst = inferNewestFirst(printedDates, referenceDate);
-  const oldestFirst = inferNewestFirst([...printedDates].reverse(), referenceDate).reverse();
+  const newestFirst = flagMisplacedDates(inferNewestFirst(printedDates, referenceDate));
+  const oldestFirst = flagMisplacedDates(
+    inferNewestFirst([...printedDates].reverse(), referenceDate),
+  ).reverse();
   const isOldestFirst =
     oldestFirst.every(({ isAmbiguous }) => !isAmbiguous) &&
     countDoubts(newestFirst) > countDoubts(oldestFirst) + 1;

@@ -74,9 +74,17 @@ function buildOrder(draft, { date, isYearInferred, isAmbiguous }, profileCurrenc
  * @param {{currency: string, locale: string, referenceDate: string}} context
  */
 export function buildOrders(drafts, context) {
-  const dates = resolveDates(
+  // One misread date would shift the year of every date below it, so doubtful drafts do not affect others.
+  const isTrusted = ({ warnings }) => warnings.length === 0;
+  const allDates = resolveDates(
     drafts.map(({ printedDate }) => printedDate),
     context,
   );
-  return drafts.map((draft, index) => buildOrder(draft, dates[index], context.currency));
+  const trustedDates = resolveDates(
+    drafts.map((draft) => (isTrusted(draft) ? draft.printedDate : null)),
+    context,
+  );
+  return drafts.map((draft, index) =>
+    buildOrder(draft, (isTrusted(draft) ? trustedDates : allDates)[index], context.currency),
+  );
 }

@@ -45,18 +45,28 @@ export function isSameStyle(first, second) {
   );
 }
 
-/** Tests for a shared left edge, right edge or center. */
-export function isAligned(first, second) {
-  const leftOffset = first.left - second.left;
-  const rightOffset = first.right - second.right;
+const ALIGNMENT_POSITIONS = {
+  left: ({ left }) => left,
+  center: ({ left, right }) => (left + right) / 2,
+  right: ({ right }) => right,
+};
+
+export const ALIGNMENTS = Object.keys(ALIGNMENT_POSITIONS);
+
+export function isAligned(first, second, alignments = ALIGNMENTS) {
   const tolerance = MAX_ALIGNMENT_OFFSET * Math.max(getHeight(first), getHeight(second));
-  return [leftOffset, rightOffset, (leftOffset + rightOffset) / 2].some(
-    (offset) => Math.abs(offset) <= tolerance,
-  );
+  return alignments.some((alignment) => {
+    const getPosition = ALIGNMENT_POSITIONS[alignment];
+    return Math.abs(getPosition(first) - getPosition(second)) <= tolerance;
+  });
 }
 
 /** Tests whether `lower` stands where the next line of the paragraph of `upper` would. */
 export function isDirectlyBelow(upper, lower) {
   const maxGap = MAX_PARAGRAPH_GAP * Math.max(getHeight(upper), getHeight(lower));
   return lower.top > getMiddle(upper) && getGap(upper, lower) <= maxGap && isAligned(upper, lower);
+}
+
+export function isBeside(first, second) {
+  return first.top < second.bottom && second.top < first.bottom;
 }

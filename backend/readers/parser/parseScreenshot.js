@@ -1,10 +1,17 @@
 // Positioned text to orders. docs/screenshot-parser.md describes the stages.
 import { buildOrders } from './buildOrders.js';
-import { isOrderScreen, isReceipt } from './classifyScreen.js';
+import { isOrderList, isOrderReceipt } from './isOrderScreen.js';
 import { parseList } from './list/parseList.js';
+import { isReceipt } from './receipt/isReceipt.js';
 import { parseReceipt } from './receipt/parseReceipt.js';
 import { buildLines } from './text/buildLines.js';
 import { removeDecoration } from './text/removeDecoration.js';
+
+function readDrafts(lines, imageWidth) {
+  if (isReceipt(lines)) return isOrderReceipt(lines) ? [parseReceipt(lines, imageWidth)] : [];
+  const drafts = parseList(lines, imageWidth);
+  return isOrderList(lines, drafts) ? drafts : [];
+}
 
 /**
  * @param {{width: number, height: number, textBoxes: object[]}} screenshot Each text box has `text`, `left`,
@@ -13,11 +20,9 @@ import { removeDecoration } from './text/removeDecoration.js';
  * @returns {{orders: object[], failureCode: 'unreadable'|'not_orders'|null}}
  */
 export function parseScreenshot({ width, height, textBoxes }, context) {
-  const allLines = buildLines(textBoxes, context.currency);
-  if (allLines.length === 0) return { orders: [], failureCode: 'unreadable' };
+  const lines = buildLines(textBoxes, context.currency);
+  if (lines.length === 0) return { orders: [], failureCode: 'unreadable' };
 
-  const lines = removeDecoration(allLines, { width, height });
-  const drafts = isReceipt(lines) ? [parseReceipt(lines, width)] : parseList(lines, width);
-  if (drafts.length === 0 || !isOrderScreen(lines, drafts)) return { orders: [], failureCode: 'not_orders' };
-  return { orders: buildOrders(drafts, context), failureCode: null };
+  const drafts = readDrafts(removeDecoration(lines, { width, height }), width);
+  return { orders: buildOrders(drafts, context), failureCode: drafts.length === 0 ? 'not_orders' : null };
 }

@@ -67,6 +67,11 @@ describe('resolveDates', () => {
   });
 
   const ambiguityCases = [
+    [
+      'both dates of a pair in the wrong order',
+      ['9 Dec 2026', '1 Dec 2026', '5 Dec 2026'],
+      [false, true, true],
+    ],
     ['a future date', ['Mar 3, 2027'], [true]],
     ['a weekday that contradicts the printed year', ['Monday, Dec 2, 2026'], [true]],
     [

@@ -1,26 +1,48 @@
 /** The rows of a list are alike, so a row that differs from most of the others is doubtful. */
+import { isPricedInWholeUnits } from '../text/findPrices.js';
 import { findReadingWarnings } from '../text/findReadingWarnings.js';
-import { hasClearDay } from '../text/readPhrases.js';
+import { hasClearDay } from '../text/phraseQueries.js';
 
-const FIELD_NAMES = ['namePhrase', 'datePhrase', 'time', 'status', 'total'];
+const EDGE_INDEXES = [0, -1];
+const FIELD_NAMES = ['namePhrase', 'datePhrase', 'timePhrase', 'total'];
 
 function lacksUsualFeature(row, rows, hasFeature) {
   return !hasFeature(row) && rows.filter(hasFeature).length >= rows.length / 2;
 }
 
-function isCutOff(row, rows) {
-  const isAtEdge = row === rows[0] || row === rows.at(-1);
-  return isAtEdge && FIELD_NAMES.some((name) => lacksUsualFeature(row, rows, (other) => other[name]));
+function lacksUsualField(row, rows) {
+  return FIELD_NAMES.some((name) => lacksUsualFeature(row, rows, (other) => other[name]));
 }
 
-/** A missing symbol may have been read as a digit. */
-function hasLostSymbol(row, rows) {
-  return row.total && lacksUsualFeature(row, rows, ({ total }) => total?.price.hasMarker);
+/** A missing symbol may have been read as a digit, and a missing separator multiplies the amount. */
+function hasMalformedTotal(row, rows) {
+  if (!row.total) return false;
+  const lacksDecimals = lacksUsualFeature(row, rows, ({ total }) => /[.,]\d\d(?!\d)/.test(total?.price.text));
+  return (
+    lacksUsualFeature(row, rows, ({ total }) => total?.price.hasMarker) ||
+    (lacksDecimals && !isPricedInWholeUnits(row.total.price.currency))
+  );
 }
 
 /** Where the other rows say "Delivered", an unknown word may mean that this order was not. */
 function hasUnknownStatus(row, rows) {
-  return !row.status && lacksUsualFeature(row, rows, ({ status }) => status === 'completed');
+  const printsCompletion = rows.some(({ statusPhrase }) => statusPhrase?.status === 'completed');
+  return (
+    printsCompletion &&
+    !row.isPartlyRefunded &&
+    lacksUsualFeature(row, rows, ({ statusPhrase }) => statusPhrase)
+  );
+}
+
+/** Where "Cancelled" is a row's outermost line, the screen's edge can hide it and leave the row looking whole. */
+function mayHideStatus(row, rows) {
+  const isStatusOutermost = (index) =>
+    rows.some(({ lines, statusPhrase }) =>
+      lines.at(index).phrases.every((phrase) => phrase === statusPhrase),
+    );
+  return (
+    !row.statusPhrase && EDGE_INDEXES.some((index) => row === rows.at(index) && isStatusOutermost(index))
+  );
 }
 
 function hasRivalAmount({ total, otherAmounts }) {
@@ -29,19 +51,23 @@ function hasRivalAmount({ total, otherAmounts }) {
   );
 }
 
-function hasEmbeddedDate(row, rows) {
-  return (
-    row.datePhrase && lacksUsualFeature(row, rows, ({ datePhrase }) => datePhrase && hasClearDay(datePhrase))
+/** Tests for a date inside other text, and for a time that lost its "PM". */
+function hasDoubtfulDate(row, rows) {
+  const isEmbedded = lacksUsualFeature(row, rows, ({ datePhrase }) => datePhrase && hasClearDay(datePhrase));
+  const lacksMeridiem = lacksUsualFeature(row, rows, ({ timePhrase }) =>
+    /\d ?[ap]\.? ?m/i.test(timePhrase?.text),
   );
+  return (row.datePhrase && isEmbedded) || (row.timePhrase && lacksMeridiem);
 }
 
 /** @param {import('./readRow.js').Row} row One of `rows`. */
 export function findRowWarnings(row, rows) {
-  const warnings = findReadingWarnings([row.namePhrase, row.datePhrase, row.total?.phrase]);
-  if (isCutOff(row, rows)) warnings.push('cut_off');
-  else if (hasUnknownStatus(row, rows) && !row.isPartlyRefunded) warnings.push('low_confidence');
-  if (hasLostSymbol(row, rows)) warnings.push('low_confidence');
+  const warnings = findReadingWarnings([row.namePhrase, row.datePhrase, row.timePhrase, row.total?.phrase]);
+  const isAtEdge = EDGE_INDEXES.some((index) => row === rows.at(index));
+  if ((isAtEdge && lacksUsualField(row, rows)) || mayHideStatus(row, rows)) warnings.push('cut_off');
+  if (hasUnknownStatus(row, rows)) warnings.push(isAtEdge ? 'cut_off' : 'low_confidence');
+  if (hasMalformedTotal(row, rows) || !row.isBoundaryCertain) warnings.push('low_confidence');
   if (hasRivalAmount(row) || row.isPartlyRefunded) warnings.push('ambiguous_total');
-  if (hasEmbeddedDate(row, rows)) warnings.push('ambiguous_date');
+  if (hasDoubtfulDate(row, rows)) warnings.push('ambiguous_date');
   return warnings;
 }

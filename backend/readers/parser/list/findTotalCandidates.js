@@ -1,10 +1,12 @@
 import { classifyLabel } from '../text/classifyLabel.js';
+import { isSentence } from '../text/phraseQueries.js';
 
 /** How likely an amount in a list is to be the order's total, by the text beside it. */
 export const RANKS = { refund: 1, besideItem: 2, plain: 3, labelled: 4 };
 
 /** Returns a value of RANKS, or null for an amount that is never the total. */
 function rankAmount(phrase, previousPhrase) {
+  if (isSentence(phrase) && phrase.freeWordCount > 0) return null;
   const hasOwnLabel = /\p{L}{2}/u.test(phrase.label);
   const labelPhrase = hasOwnLabel ? phrase : previousPhrase;
   if (!labelPhrase || labelPhrase.isNamePart) return RANKS.plain;

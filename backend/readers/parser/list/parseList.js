@@ -1,6 +1,6 @@
 import { readBill } from '../receipt/readBill.js';
 import { listPhrases } from '../text/buildLines.js';
-import { hasClearDay } from '../text/readPhrases.js';
+import { hasClearDay, hasPrice, isInteger } from '../text/phraseQueries.js';
 import { isOnlyTerm } from '../vocabulary/index.js';
 import { findHeadings } from './findHeadings.js';
 import { findRowWarnings } from './findRowWarnings.js';
@@ -18,11 +18,21 @@ function removeIntroduction(lines) {
   return lines.slice(headingIndex + 1);
 }
 
+/** In a list that prints real prices, a lone integer is a name or a reference number. */
+function discardIntegerPrices(lines) {
+  if (listPhrases(lines).filter(hasPrice).every(isInteger)) return lines;
+  return lines.map((line) => ({
+    ...line,
+    phrases: line.phrases.map((phrase) => (isInteger(phrase) ? { ...phrase, prices: [] } : phrase)),
+  }));
+}
+
 function readRows(lines) {
   const headings = findHeadings(lines);
   const headingLines = Object.values(headings).flat();
   const orderLines = lines.filter((line) => !headingLines.includes(line));
-  return splitRows(orderLines).map((rowLines) => readRow(rowLines, headings));
+  const { rows, isCertain } = splitRows(orderLines);
+  return rows.map((rowLines) => ({ ...readRow(rowLines, headings), isBoundaryCertain: isCertain }));
 }
 
 /** Where rows list item prices beside a better total, a row with only item prices has lost its total. */
@@ -37,8 +47,8 @@ function discardItemPrices(rows) {
 }
 
 /** One field alone is a banner, or a remnant of an order that another screenshot shows whole. */
-function isOrder({ namePhrase, datePhrase, total, status, isRide }) {
-  const isIdentified = total ? namePhrase || datePhrase || status : namePhrase && datePhrase;
+function isOrder({ namePhrase, datePhrase, total, statusPhrase, isRide }) {
+  const isIdentified = total ? namePhrase || datePhrase || statusPhrase : namePhrase && datePhrase;
   return Boolean(isIdentified) && !isRide;
 }
 
@@ -58,18 +68,18 @@ function buildDraft(row, rows) {
     restaurant: row.namePhrase?.name ?? null,
     itemNames: itemPhrases.map(({ label }) => label),
     printedDate: printedDate ? { ...printedDate, year: printedDate.year ?? row.headingYear ?? null } : null,
-    time: row.time ?? null,
+    time: row.timePhrase?.time ?? null,
     currency: row.total?.price.currency ?? null,
     total: row.total ? Math.abs(row.total.price.amount) : null,
     ...readCharges(row),
-    isCancelled: row.status === 'cancelled',
+    isCancelled: row.statusPhrase?.status === 'cancelled',
     warnings: findRowWarnings(row, rows),
   };
 }
 
 /** @returns {import('../buildOrders.js').Draft[]} */
 export function parseList(lines, imageWidth) {
-  const namedLines = markNames(removeIntroduction(lines), imageWidth);
+  const namedLines = markNames(discardIntegerPrices(removeIntroduction(lines)), imageWidth);
   const rows = discardItemPrices(readRows(namedLines)).filter(isOrder);
   return rows.map((row) => buildDraft(row, rows));
 }

@@ -1,7 +1,7 @@
 import { findBest } from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
-import { findDatePhrase } from '../text/readPhrases.js';
-import { hasTerm } from '../vocabulary/index.js';
+import { findDatePhrase, findTimePhrase } from '../text/phraseQueries.js';
+import { hasTerm, isOnlyTerm } from '../vocabulary/index.js';
 import { findTotalCandidates } from './findTotalCandidates.js';
 
 /**
@@ -12,12 +12,13 @@ import { findTotalCandidates } from './findTotalCandidates.js';
  * @property {object} [namePhrase]
  * @property {object} [datePhrase]
  * @property {number} [headingYear]
- * @property {string} [time]
- * @property {'completed'|'cancelled'} [status]
+ * @property {object} [timePhrase]
+ * @property {object} [statusPhrase]
  * @property {{price: object, phrase: object, rank: number}} [total]
  * @property {object[]} otherAmounts The candidates for the total that have another amount.
  * @property {boolean} isPartlyRefunded
  * @property {boolean} isRide
+ * @property {boolean} [isBoundaryCertain] Set by parseList.
  */
 
 function findHeadingPhrase(headings, [firstLine]) {
@@ -33,11 +34,9 @@ function selectTotal(candidates) {
   );
 }
 
-function isPartialRefund({ label, prices }, total) {
+function isPartialRefund({ label, prices, isPartialReversal }, total) {
   const hasOtherAmount = prices.some(({ amount }) => Math.abs(amount) !== Math.abs(total?.price.amount));
-  return (
-    hasTerm(label, 'refund') && (hasOtherAmount || hasTerm(label, 'partial') || hasTerm(label, 'itemUnit'))
-  );
+  return isPartialReversal || (hasOtherAmount && hasTerm(label, 'refund'));
 }
 
 /** @returns {Row} */
@@ -45,19 +44,20 @@ export function readRow(lines, headings) {
   const phrases = listPhrases(lines);
   const candidates = lines.flatMap(findTotalCandidates);
   const total = selectTotal(candidates);
-  const statuses = phrases.filter((phrase) => !isPartialRefund(phrase, total)).map(({ status }) => status);
-  const ownStatus = ['cancelled', 'completed'].find((status) => statuses.includes(status));
+  const statusPhrases = phrases.filter((phrase) => phrase.status && !isPartialRefund(phrase, total));
   const datePhrase = findDatePhrase([...phrases, findHeadingPhrase(headings.days, lines)].filter(Boolean));
   return {
     lines,
     namePhrase: phrases.find(({ name }) => name),
     datePhrase,
     headingYear: findHeadingPhrase(headings.months, lines)?.printedDate.year,
-    time: datePhrase?.time ?? phrases.find(({ time, freeWordCount }) => time && freeWordCount === 0)?.time,
-    status: ownStatus ?? findHeadingPhrase(headings.statuses, lines)?.status,
+    timePhrase: findTimePhrase(datePhrase, phrases),
+    statusPhrase:
+      findBest(statusPhrases, ({ status }) => Number(status === 'cancelled')) ??
+      findHeadingPhrase(headings.statuses, lines),
     total,
     otherAmounts: candidates.filter(({ price }) => price.amount !== total.price.amount),
     isPartlyRefunded: phrases.some((phrase) => isPartialRefund(phrase, total)),
-    isRide: phrases.some(({ label }) => hasTerm(label, 'ride')),
+    isRide: phrases.some(({ label }) => hasTerm(label, 'ride') || isOnlyTerm(label, 'vehicle')),
   };
 }

@@ -2,14 +2,15 @@
  * Splits a list into one row of lines per order, whatever the order of its fields: neighboring lines are
  * merged, smallest gap first, unless the result would hold a field twice.
  */
+import { isDeepStrictEqual } from 'node:util';
 import { calculateMedian, getGap } from '../geometry.js';
-import { hasClearDay } from '../text/readPhrases.js';
+import { hasClearDay } from '../text/phraseQueries.js';
 import { hasTerm } from '../vocabulary/index.js';
 import { findTotalCandidates, RANKS } from './findTotalCandidates.js';
 import { hasName } from './markNames.js';
 
 // Most rows start with the name and end with a button, so those gaps count as wider than they are.
-const BOUNDARY_BIAS = 1.3;
+const BOUNDARY_BIAS = 1.35;
 
 // As fractions of the usual gap between rows.
 const MAX_TIGHT_GAP = 0.4;
@@ -58,10 +59,9 @@ function canMerge(upperFields, lowerFields, relativeGap) {
   return sharedFieldCount === 0 && upperFields.includes('name') && lowerFields.length > 0;
 }
 
-/** @returns {import('../text/buildLines.js').Line[][]} */
-export function splitRows(lines) {
+function mergeLines(lines, measureGap) {
   const fieldsByLine = lines.map(listFields);
-  const gaps = lines.slice(1).map((line, index) => measureBiasedGap(lines[index], line));
+  const gaps = lines.slice(1).map((line, index) => measureGap(lines[index], line));
   const rowGap = estimateRowGap(fieldsByLine, gaps);
   const rows = lines.map((line, index) => ({ lines: [line], fields: fieldsByLine[index] }));
 
@@ -74,5 +74,25 @@ export function splitRows(lines) {
       fields: [...upper.fields, ...lower.fields],
     });
   }
-  return rows.map((row) => row.lines);
+  return rows.filter(({ fields }) => fields.length > 0);
+}
+
+function startsWithWholeRow(rows) {
+  const fieldCounts = rows.map(({ fields }) => new Set(fields).size);
+  return fieldCounts[0] >= calculateMedian(fieldCounts);
+}
+
+/**
+ * Merges by the true gaps and by the biased gaps. When the two disagree, the one that starts with a whole
+ * row is right, as in a list that is not scrolled; when neither does, `isCertain` is false.
+ *
+ * @returns {{rows: import('../text/buildLines.js').Line[][], isCertain: boolean}}
+ */
+export function splitRows(lines) {
+  const splits = [getGap, measureBiasedGap].map((measureGap) => mergeLines(lines, measureGap));
+  const [plainFields, biasedFields] = splits.map((rows) => rows.map(({ fields }) => fields));
+  const certainRows = isDeepStrictEqual(plainFields, biasedFields)
+    ? splits[0]
+    : splits.find(startsWithWholeRow);
+  return { rows: (certainRows ?? splits[0]).map((row) => row.lines), isCertain: certainRows !== undefined };
 }

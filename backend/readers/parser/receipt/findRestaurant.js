@@ -1,8 +1,9 @@
 import { inferCuisine } from '@doughkeep/core/cuisines';
 import { findBest, getGap, getHeight, getMiddle, getProminence, isDirectlyBelow } from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
-import { findNameParts, joinNameParts } from '../text/readName.js';
-import { hasClearDay, hasPrice, isPossibleName } from '../text/readPhrases.js';
+import { classifyLabel } from '../text/classifyLabel.js';
+import { estimateColumnWidth, findNameParts, joinNameParts } from '../text/readName.js';
+import { hasClearDay, hasPrice, isPossibleName } from '../text/phraseQueries.js';
 import { findTerm, hasTerm } from '../vocabulary/index.js';
 
 // In text heights, between a label and the name below it.
@@ -14,7 +15,6 @@ const MAX_NAME_WORD_COUNT = 8;
 // Factors of an unlabelled candidate's prominence.
 const CUISINE_FACTOR = 1.3;
 const ITEM_COUNT_FACTOR = 1.5;
-const ABOVE_ITEMS_FACTOR = 1.5;
 
 function isCandidate(phrase) {
   return (
@@ -23,7 +23,8 @@ function isCandidate(phrase) {
     !hasClearDay(phrase) &&
     phrase.status === null &&
     !hasTerm(phrase.text, 'personLabel') &&
-    !phrase.text.endsWith('?')
+    !hasTerm(phrase.text, 'greeting') &&
+    !/[?!]$/.test(phrase.text)
   );
 }
 
@@ -60,39 +61,46 @@ function isPersonName(phrase, line, phrases) {
   );
 }
 
-function findProminentName(lines, phrases) {
-  const firstItemLine = lines.find(
-    (line) => line.phrases.some(hasPrice) && line.phrases.some(({ freeWordCount }) => freeWordCount > 0),
+function isItemLine({ phrases }) {
+  return (
+    phrases.some(hasPrice) &&
+    phrases.some((phrase) => phrase.freeWordCount > 0 && classifyLabel(phrase) === null)
   );
+}
+
+/** The name stands above the items, or anywhere above an item count. */
+function findProminentName(lines, phrases) {
+  const itemsTop = lines.find(isItemLine)?.top ?? Infinity;
+  const hasItemCount = (phrase) =>
+    phrases.some((other) => other.isItemCount && isDirectlyBelow(phrase, other));
   const candidates = lines
-    .filter((line) => !line.phrases.some(hasPrice))
     .flatMap((line) =>
       line.phrases.filter((phrase) => isCandidate(phrase) && !isPersonName(phrase, line, phrases)),
-    );
-
-  const scoredCandidates = candidates.map((phrase) => {
-    const hasItemCount = phrases.some((other) => other.isItemCount && isDirectlyBelow(phrase, other));
-    const isAboveItems = !firstItemLine || phrase.top < firstItemLine.top;
-    const factor =
-      (inferCuisine(phrase.text) ? CUISINE_FACTOR : 1) *
-      (hasItemCount ? ITEM_COUNT_FACTOR : 1) *
-      (isAboveItems ? ABOVE_ITEMS_FACTOR : 1);
-    return { phrase, isAboveItems, hasItemCount, score: getProminence(phrase) * factor };
-  });
+    )
+    .filter((phrase) => phrase.top < itemsTop || hasItemCount(phrase));
   return findBest(
-    scoredCandidates.filter((c) => c.isAboveItems || c.hasItemCount),
-    ({ score }) => score,
-  )?.phrase;
+    candidates,
+    (phrase) =>
+      getProminence(phrase) *
+      (inferCuisine(phrase.text) ? CUISINE_FACTOR : 1) *
+      (hasItemCount(phrase) ? ITEM_COUNT_FACTOR : 1),
+  );
 }
 
 /** Returns the restaurant of a receipt: the labelled name, or else the most prominent free text. */
 export function findRestaurant(lines, imageWidth) {
   const phrases = listPhrases(lines);
+  const unpricedPhrases = listPhrases(lines.filter((line) => !line.phrases.some(hasPrice)));
+  const findParts = (phrase) =>
+    findNameParts(phrase, unpricedPhrases, estimateColumnWidth([phrase], imageWidth));
   const labelledName = phrases.map((phrase) => findLabelledName(phrase, phrases)).find(Boolean);
-  if (labelledName) return joinNameParts(findNameParts(labelledName, phrases, { imageWidth }));
+  if (labelledName) return joinNameParts(findParts(labelledName));
 
+  // The most prominent phrase may be any line of a wrapped name.
   const prominentName = findProminentName(lines, phrases);
-  const names = phrases.filter(isCandidate).map((phrase) => findNameParts(phrase, phrases, { imageWidth }));
-  const parts = names.find((name) => name.includes(prominentName));
+  const parts = phrases
+    .filter(isCandidate)
+    .map(findParts)
+    .find((name) => name.includes(prominentName));
   return parts ? joinNameParts(parts) : null;
 }

@@ -1,4 +1,5 @@
-import { CURRENCIES, sumAmounts } from '@doughkeep/core/money';
+import { sumAmounts, toMinorUnits } from '@doughkeep/core/money';
+import { isPricedInWholeUnits } from '../text/findPrices.js';
 import { findReadingWarnings } from '../text/findReadingWarnings.js';
 import { hasTerm } from '../vocabulary/index.js';
 import { readEntries } from './readEntries.js';
@@ -6,24 +7,28 @@ import { splitBill } from './splitBill.js';
 
 // In minor units. Each line of a bill is rounded by itself.
 const SUM_TOLERANCE = 1;
-// Where a dollar buys more units than this, a total may be rounded to whole units without a line for it.
-const MIN_ROUNDED_UNITS_PER_USD = 20;
+// A line with more prices is a row of a tax table, whose last column includes tax.
+const MAX_LINE_PRICE_COUNT = 3;
 
 function getSignedAmount({ kind, amount }) {
   return kind === 'discount' ? -Math.abs(amount) : amount;
 }
 
-function sumKind(charges, kind) {
-  const amounts = charges
-    .filter((charge) => charge.kind === kind && charge.amount >= 0)
-    .map(({ amount }) => amount);
-  return amounts.length > 0 ? sumAmounts(amounts) : null;
+function getAmountBeforeTax({ prices, amount }) {
+  return prices.length > MAX_LINE_PRICE_COUNT ? prices[0].amount : amount;
 }
 
+function sumKind(charges, kind) {
+  const entries = charges.filter((charge) => charge.kind === kind && charge.amount >= 0);
+  return entries.length > 0 ? sumAmounts(entries.map(getAmountBeforeTax)) : null;
+}
+
+/** A total may be rounded to whole units without a line for the rounding. */
 function getTolerance({ amount, prices }) {
-  const { exponent = 0, unitsPerUsd = 0 } = CURRENCIES[prices.at(-1)?.currency] ?? {};
-  const isRounded = unitsPerUsd > MIN_ROUNDED_UNITS_PER_USD && amount % 10 ** exponent === 0;
-  return isRounded ? Math.max(SUM_TOLERANCE, 10 ** exponent - 1) : SUM_TOLERANCE;
+  const currency = prices.at(-1)?.currency;
+  if (!isPricedInWholeUnits(currency)) return SUM_TOLERANCE;
+  const unit = toMinorUnits(1, currency);
+  return amount % unit === 0 ? Math.max(SUM_TOLERANCE, unit - 1) : SUM_TOLERANCE;
 }
 
 /** A tax line may be included in the prices above it, so the sum may match with or without it. */

@@ -1,6 +1,6 @@
 import { findBest, getHeight, getMiddle } from '../geometry.js';
 import { classifyLabel } from '../text/classifyLabel.js';
-import { hasPrice } from '../text/readPhrases.js';
+import { hasPrice } from '../text/phraseQueries.js';
 import { findTerm, isOnlyTerm } from '../vocabulary/index.js';
 
 /**
@@ -49,8 +49,11 @@ function readEntry(line, neighborLines) {
   const labels = line.phrases.slice(0, line.phrases.indexOf(valuePhrase) + 1).filter(isLabel);
   const labelPhrase =
     labels.findLast(classifyLabel) ?? labels[0] ?? findNearbyLabel(valuePhrase, neighborLines);
-  const kind = labelPhrase ? classifyLabel(labelPhrase) : null;
-  return { kind, labelPhrase, valuePhrase, prices, amount: prices.at(-1)?.amount ?? 0 };
+  const amount = prices.at(-1)?.amount ?? 0;
+  const labelKind = labelPhrase ? classifyLabel(labelPhrase) : null;
+  // "Savings $2.00" only informs, while "Savings -$2.00" is deducted.
+  const kind = labelKind === 'promotion' && amount < 0 ? 'discount' : labelKind;
+  return { kind, labelPhrase, valuePhrase, prices, amount };
 }
 
 /** @returns {Entry[]} One entry for each line that has an amount. */

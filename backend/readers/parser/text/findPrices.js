@@ -21,6 +21,7 @@ const EXTRA_MARKERS = {
   MX$: ['MXN'],
   Rs: ['INR', 'PKR'],
   RP: ['IDR'],
+  Rm: ['MYR'],
   kr: ['SEK', 'NOK', 'DKK'],
   TL: ['TRY'],
   円: ['JPY'],
@@ -34,6 +35,8 @@ const CURRENCIES_BY_MARKER = new Map([
 // In other currencies, "38.100" is an invoice's three decimals.
 const PERIOD_GROUPING_CURRENCIES = ['EUR', 'IDR', 'VND', 'BRL', 'TRY', 'DKK', 'NOK', 'SEK', 'RON', 'CZK'];
 
+const MIN_WHOLE_UNITS_PER_USD = 6;
+
 const MARKER = [...CURRENCIES_BY_MARKER.keys()]
   .sort((first, second) => second.length - first.length)
   .map((marker) => marker.replace('$', '\\$'))
@@ -45,15 +48,17 @@ const END = '(?![.,:/]?\\d)';
 const NUMBER = `(?<number>(?:${GROUPED}|\\d+)(?:[.,]\\d{1,3})?)${END}`;
 const SEPARATED_NUMBER = `(?<number>${GROUPED}(?:[.,]\\d\\d)?|\\d+[.,]\\d\\d)${END}`;
 const SPACED_NUMBER = `(?<number>\\d{1,3} \\d{3}(?:,\\d\\d)?)${END}`;
-const SIGN = '(?<sign>(?<![^ (])-|^- )?';
+// A dash between spaces separates fields.
+const SIGN = '(?:(?<![^ (])-|^- )?';
 const START = '(?<![\\d#]|\\d[.,:/-])';
 const MARKER_START = '(?:(?<!\\p{L})|(?!\\p{L}))';
 
 /** In order of precedence. A number without separators needs a supported marker that is clearly its own. */
 const PRICE_PATTERNS = [
-  `(?<=^|: )${SIGN}${SPACED_NUMBER} ?(?<marker>${MARKER})?$`,
+  `(?<=^\\D*)${SIGN}${SPACED_NUMBER} ?(?<marker>${MARKER})$`,
+  `^${SIGN}(?<marker>${MARKER})? ?${SPACED_NUMBER}$`,
   `${SIGN}${START}${SEPARATED_NUMBER} ?(?<marker>${ANY_MARKER})(?![\\p{L}\\d]|\\.? ?\\d+[.,]\\d)`,
-  `${SIGN}${MARKER_START}(?<marker>${ANY_MARKER})\\.? ?${SEPARATED_NUMBER}`,
+  `${SIGN}${MARKER_START}(?<marker>${ANY_MARKER})\\.? ?\\$?-?${SEPARATED_NUMBER}`,
   `${SIGN}${MARKER_START}(?<marker>${MARKER})\\.? ?${NUMBER}(?!\\p{Lu}{2})`,
   `${SIGN}${START}${NUMBER} ?(?<marker>${MARKER})\\.?$`,
   `${SIGN}${START}(?<!\\p{L})${SEPARATED_NUMBER}(?!\\p{L}| ?[%★"]| (?:kms?|mi|kg|lbs?|oz|[lL])\\b)`,
@@ -65,10 +70,10 @@ function resolveCurrency(marker, profileCurrency) {
   return currencies.includes(profileCurrency) ? profileCurrency : currencies[0];
 }
 
-function buildPrice(text, { sign, marker, number }, profileCurrency) {
+function buildPrice(text, { marker, number }, profileCurrency) {
   const currency = resolveCurrency(marker, profileCurrency);
   const hasThreeDecimals = /^\d+\.\d{3}$/.test(number) && !PERIOD_GROUPING_CURRENCIES.includes(currency);
-  const numberText = `${sign ?? ''}${number}${hasThreeDecimals ? '0' : ''}`;
+  const numberText = `${text.includes('-') ? '-' : ''}${number}${hasThreeDecimals ? '0' : ''}`;
   const amount = parseAmount(numberText, isSupportedCurrency(currency) ? currency : profileCurrency);
   return amount === null ? null : { text, amount, currency, hasMarker: marker !== undefined };
 }
@@ -98,4 +103,9 @@ export function findPrices(text, profileCurrency) {
  */
 export function findPrice(text, profileCurrency) {
   return findPrices(text, profileCurrency).at(-1) ?? buildPrice(text, { number: text }, profileCurrency);
+}
+
+/** Tests for a unit so small that prices often omit its decimals, and totals are rounded to it. */
+export function isPricedInWholeUnits(currency) {
+  return CURRENCIES[currency]?.unitsPerUsd > MIN_WHOLE_UNITS_PER_USD;
 }

@@ -4,11 +4,11 @@ import { isDirectlyBelow, isSameStyle } from '../geometry.js';
 /** Returns how many characters at the start of `lower` finish a date or time that begins in `upper`. */
 function measureOverflow(upper, lower) {
   const joinedText = `${upper.text} ${lower.text}`;
-  const overflows = [findDate, findTime].map((findValue) => {
+  // "Curry 12" above "March Lane" is no date, but a calendar tile prints its two parts in different styles.
+  const canJoinDate = isSameStyle(upper, lower) || findDate(joinedText)?.text === joinedText;
+  const overflows = (canJoinDate ? [findDate, findTime] : [findTime]).map((findValue) => {
     const match = findValue(lower.text) ? null : findValue(joinedText);
-    // A calendar tile prints its month and its day in different styles, and nothing else.
-    if (!match || !(isSameStyle(upper, lower) || match.text === joinedText)) return 0;
-    return joinedText.indexOf(match.text) + match.text.length - upper.text.length - 1;
+    return match ? joinedText.indexOf(match.text) + match.text.length - upper.text.length - 1 : 0;
   });
   return Math.max(0, ...overflows);
 }

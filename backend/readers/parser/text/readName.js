@@ -1,33 +1,56 @@
 import { MAX_RESTAURANT_LENGTH } from '@doughkeep/core/orders';
-import { isDirectlyBelow, isSameStyle } from '../geometry.js';
-import { hasClearDay, hasPrice, isPossibleName } from './readPhrases.js';
+import { isBeside, isDirectlyBelow, isSameStyle } from '../geometry.js';
+import { hasClearDay, hasPrice, isPossibleName } from './phraseQueries.js';
 
-const MAX_NAME_LINE_COUNT = 4;
+const MAX_NAME_LINE_COUNT = 5;
+// In characters: the space before a word and the padding after it.
+const WORD_MARGIN = 3;
 // As a fraction of the image width. No layout gives a name a narrower column.
 const MIN_COLUMN_WIDTH = 0.36;
 
-/** Text wraps only when the next word does not fit, so a short line has no continuation. */
-function isContinuation(upper, lower, columnWidth) {
+function canContinueName(upper, lower) {
   if (!isDirectlyBelow(upper, lower) || !isSameStyle(upper, lower)) return false;
   if (hasPrice(lower) || hasClearDay(lower) || lower.status !== null) return false;
-  if (!isPossibleName(lower) && /\d\W*\p{L}|[x×#] ?\d/u.test(lower.text)) return false;
-  const characterWidth = (lower.right - lower.left) / lower.text.length;
-  const wordWidth = (lower.text.split(' ')[0].length + 2) * characterWidth;
-  return upper.right - upper.left + wordWidth >= columnWidth;
+  // The last line of a name may hold no free word: "Restaurant", "88".
+  return isPossibleName(lower) || /^(?:\D+|[\d/]+\)?)$/.test(lower.text);
 }
 
-/**
- * Returns `firstPhrase` and the phrases that its text wraps onto.
- *
- * @param {{imageWidth: number, widestName?: number}} widths `widestName` is a lower bound of the column.
- */
-export function findNameParts(firstPhrase, phrases, { imageWidth, widestName = 0 }) {
-  const columnWidth = Math.max(widestName, imageWidth * MIN_COLUMN_WIDTH);
+/** Tests for two lines of a table, each with its own price. */
+function haveSeparatePrices(upper, lower, phrases) {
+  const [upperPrice, lowerPrice] = [upper, lower].map((part) =>
+    phrases.find((phrase) => hasPrice(phrase) && isBeside(part, phrase)),
+  );
+  return upperPrice && lowerPrice && upperPrice !== lowerPrice;
+}
+
+/** Text wraps only when the next word does not fit in the column, or before the text to its right. */
+function isLineFull(upper, lower, phrases, columnWidth) {
+  const characterWidth = (lower.right - lower.left) / lower.text.length;
+  const wordWidth = (lower.text.split(' ')[0].length + WORD_MARGIN) * characterWidth;
+  const neighbors = phrases.filter(
+    ({ left, top, bottom }) => left > upper.right && top < lower.bottom && bottom > upper.top,
+  );
+  return upper.right + wordWidth >= Math.min(upper.left + columnWidth, ...neighbors.map(({ left }) => left));
+}
+
+/** Returns a lower bound of the width that `phrases` wrap at. */
+export function estimateColumnWidth(phrases, imageWidth) {
+  return Math.max(imageWidth * MIN_COLUMN_WIDTH, ...phrases.map(({ left, right }) => right - left));
+}
+
+/** Returns `firstPhrase` and the phrases that its text wraps onto. */
+export function findNameParts(firstPhrase, phrases, columnWidth) {
   const parts = [firstPhrase];
   while (parts.length < MAX_NAME_LINE_COUNT) {
-    const nextPart = phrases.find((phrase) => isContinuation(parts.at(-1), phrase, columnWidth));
-    if (!nextPart) break;
-    parts.push(nextPart);
+    const upper = parts.at(-1);
+    const lower = phrases.find((phrase) => canContinueName(upper, phrase));
+    if (
+      !lower ||
+      haveSeparatePrices(upper, lower, phrases) ||
+      !isLineFull(upper, lower, phrases, columnWidth)
+    )
+      break;
+    parts.push(lower);
   }
   return parts;
 }

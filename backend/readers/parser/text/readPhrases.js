@@ -1,8 +1,6 @@
 import { findDate, findTime } from '@doughkeep/core/dateText';
-import { CURRENCIES } from '@doughkeep/core/money';
-import { findBest } from '../geometry.js';
-import { countOtherWords, hasTerm } from '../vocabulary/index.js';
-import { findPrice, findPrices } from './findPrices.js';
+import { countOtherWords, findTerm, hasTerm, separateJoinedWords } from '../vocabulary/index.js';
+import { findPrice, findPrices, isPricedInWholeUnits } from './findPrices.js';
 
 /**
  * The part of a text box between bullets. It keeps the edges, style and confidence of its box.
@@ -15,16 +13,20 @@ import { findPrice, findPrices } from './findPrices.js';
  * @property {object|null} printedDate A result of findDate.
  * @property {string|null} time
  * @property {'completed'|'cancelled'|null} status
+ * @property {boolean} isPartialReversal
  * @property {boolean} isItemCount
+ * @property {boolean} [followsFreeText] Set on a field that was split from the end of other text.
  */
 
 const BULLET_PATTERN = /[·•・|]/;
 const TRAILING_INTEGER_PATTERN = /^(?<prefix>\D*?)(?<integer>\d{2,4})$/;
-const QUANTITY_PATTERN = /^\d+ ?[x×] |[ \d][x×] ?\d+(?!\p{L})|×/iu;
-// Where a dollar buys more units than this, prices are often printed without decimals.
-const MIN_WHOLE_UNITS_PER_USD = 9;
+export const ORDER_NUMBER_PATTERN = /(?:\S+ )?# ?[\w-]{5}/;
+
+/** In order of precedence, since "Not delivered" holds a term of each. */
+const STATUSES = ['cancelled', 'completed'];
 
 const KNOWN_KINDS = [
+  'serviceName',
   'action',
   'historyHeading',
   'cancelled',
@@ -44,8 +46,18 @@ const KNOWN_KINDS = [
   'interface',
 ];
 
+/** A condition, as in "cannot be cancelled", is no status. */
 function findStatus(label) {
-  return ['cancelled', 'completed'].find((status) => hasTerm(label, status)) ?? null;
+  return STATUSES.find((status) => hasTerm(label, status) && !hasTerm(label, 'condition')) ?? null;
+}
+
+/** Tests for "Partially refunded" and "1 item refunded", but not the two fields "3 items Refunded". */
+function isPartialReversal(label) {
+  const reversal = findTerm(label, 'refund') ?? findTerm(label, 'cancelled');
+  if (!reversal) return false;
+  const itemUnit = findTerm(label, 'itemUnit');
+  const followsItemUnit = itemUnit !== null && /^[\p{Ll} ]+$/u.test(label.slice(itemUnit.end, reversal.end));
+  return followsItemUnit || hasTerm(label, 'partial');
 }
 
 function removeMatches(text, matches) {
@@ -56,8 +68,7 @@ function removeMatches(text, matches) {
 function findIntegerPrices(text, currency) {
   const { prefix, integer } = TRAILING_INTEGER_PATTERN.exec(text)?.groups ?? {};
   if (integer === undefined) return [];
-  const isPrice =
-    prefix === '' ? CURRENCIES[currency].unitsPerUsd > MIN_WHOLE_UNITS_PER_USD : hasTerm(prefix, 'total');
+  const isPrice = prefix === '' ? isPricedInWholeUnits(currency) : hasTerm(prefix, 'total');
   return isPrice ? [findPrice(integer, currency)] : [];
 }
 
@@ -71,7 +82,7 @@ function readPhrase(text, currency) {
   const markedPrices = findPrices(searchText, currency).filter(({ hasMarker }) => hasMarker);
   const date = findDate(removeMatches(searchText, markedPrices));
   const time = findTime(removeMatches(searchText, [...markedPrices, date]));
-  const remainder = removeMatches(searchText, [...markedPrices, date, time]);
+  const remainder = separateJoinedWords(removeMatches(searchText, [...markedPrices, date, time]));
   const freeWordCount = countOtherWords(remainder, KNOWN_KINDS);
 
   // Among free words, a number is a size and a weekday is part of a name: "Cola 0,33", "Ruby Tuesday".
@@ -86,11 +97,29 @@ function readPhrase(text, currency) {
     label,
     freeWordCount,
     prices: [...markedPrices, ...barePrices],
-    printedDate: hasFreeWords && date?.month === null && !time ? null : date,
+    printedDate: hasFreeWords && date?.month === null ? null : date,
     time: time?.time ?? null,
-    status: findStatus(label),
+    status: isPartialReversal(label) ? null : findStatus(label),
+    isPartialReversal: isPartialReversal(label),
     isItemCount: !hasFreeWords && /\d/.test(label) && hasTerm(label, 'itemUnit'),
   };
+}
+
+/** Parts a long name from a date, status or order number that it ran into: "The Pizza Place Cancelled". */
+function splitTrailingField(phrase, currency) {
+  const { text, label, freeWordCount, printedDate, status } = phrase;
+  if (freeWordCount === 0 || hasTerm(label, 'promotion')) return [phrase];
+  const fieldIndexes = [
+    printedDate?.day && text.indexOf(printedDate.text),
+    status && findTerm(text, status)?.start,
+    text.search(ORDER_NUMBER_PATTERN),
+  ];
+  const index = Math.min(...fieldIndexes.filter((fieldIndex) => fieldIndex > 0));
+  if (!/^[\p{Lu}\d#]/u.test(text.slice(index))) return [phrase];
+  const field = readPhrase(text.slice(index), currency);
+  return field.freeWordCount === 0
+    ? [readPhrase(text.slice(0, index).trim(), currency), { ...field, followsFreeText: true }]
+    : [phrase];
 }
 
 /** @returns {Phrase[]} From left to right. */
@@ -99,37 +128,6 @@ export function readPhrases(textBox, currency) {
     .split(BULLET_PATTERN)
     .map((text) => text.trim())
     .filter((text) => text !== '')
-    .map((text) => ({ ...textBox, ...readPhrase(text, currency) }));
-}
-
-export function hasPrice(phrase) {
-  return phrase.prices.length > 0;
-}
-
-/** Tests for a printed day, as opposed to a month heading. */
-export function hasDay({ printedDate }) {
-  return printedDate !== null && (printedDate.day !== null || printedDate.month === null);
-}
-
-/** Tests for a day that is not part of other text, such as the address "12 March Lane". */
-export function hasClearDay(phrase) {
-  return hasDay(phrase) && (phrase.freeWordCount === 0 || phrase.time !== null);
-}
-
-/** Tests for free text that is neither an ordered item, an order number nor an offer. */
-export function isPossibleName(phrase) {
-  const isOffer = (hasPrice(phrase) || phrase.text.includes('%')) && hasTerm(phrase.label, 'promotion');
-  return (
-    phrase.freeWordCount > 0 &&
-    !isOffer &&
-    !QUANTITY_PATTERN.test(phrase.text) &&
-    !/#\s?[\w-]{5}/.test(phrase.text)
-  );
-}
-
-/** Returns the first of the phrases that most clearly give an order's date, or undefined. */
-export function findDatePhrase(phrases) {
-  const datePhrases = phrases.filter((phrase) => hasDay(phrase) && !hasTerm(phrase.label, 'promotion'));
-  // "Tuesday · Dec 1" is two phrases, of which the one with a month says more.
-  return findBest(datePhrases, (phrase) => 2 * hasClearDay(phrase) + (phrase.printedDate.month !== null));
+    .flatMap((text) => splitTrailingField(readPhrase(text, currency), currency))
+    .map((phrase) => ({ ...textBox, ...phrase }));
 }

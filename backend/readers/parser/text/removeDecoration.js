@@ -1,6 +1,6 @@
 import { getHeight, getMiddle, isAligned } from '../geometry.js';
 import { groupIntoLines, listPhrases } from './buildLines.js';
-import { hasPrice, isPossibleName } from './readPhrases.js';
+import { hasPrice, isPossibleName } from './phraseQueries.js';
 
 // As fractions of the image width, which a scrolling capture leaves unchanged.
 const STATUS_BAR_HEIGHT = 0.09;

@@ -10,7 +10,7 @@ const REPAIRS = [
   [/[！-～￥]/g, (character) => character.normalize('NFKC')],
   [/[‘’`]/g, "'"],
   [/[−–—]/g, '-'],
-  [/β/g, 'ß'],
+  [/β|(?<=[aeiouäöü])B(?=\b|en?\b)/g, 'ß'],
   // "f87.85", "S12.50"
   [/(?<![\p{L}\d])f(?=\d+\.\d\d\b)/gu, '£'],
   [/(?<![\p{L}\d])S(?=\d+\.\d\d\b)/gu, '$'],
@@ -18,21 +18,23 @@ const REPAIRS = [
   [/(?<=[$£€₹]|\bR[ps]\.? ?)[\dOoIl][\dOoIl.,]*(?!\p{L})/gu, replaceLettersWithDigits],
   // "l1.38", "2O26", "1O:31", but not the unit in "0.5l"
   [/(?<![\p{L}\d])(?=[OIl.,:/]{0,4}\d)[\dOIl.,:/]*[\dO](?![\p{L}\d])/gu, replaceLettersWithDigits],
-  // "l item", "Dec 1l"
-  [/(?<![^ ])[\dl]?l(?![^ ,])/g, replaceLettersWithDigits],
+  // "l item", "Dec 1l", "1lth", "lx"
+  [/(?<![^ ])(?:[\dl]?l(?=(?:st|th|x)?(?![^ ,]))|l\d(?=th)|I(?=x ))/g, replaceLettersWithDigits],
+  [/\b[li]{2}(?=th\b)/g, '11'],
+  // "CH0WDER"
+  [/(?<=\p{Lu})0(?=\p{Lu})/gu, 'O'],
   // "0ct", "N0v"
-  [
-    /0(?=[ck]t)|(?<=\p{L})0(?=\p{Ll})/gu,
-    (_, offset, text) => (/\p{L}/u.test(text[offset - 1] ?? '') ? 'o' : 'O'),
-  ],
+  [/(?<!\d)0(?=[ck]t)/g, 'O'],
+  [/(?<=\p{L})0(?=\p{Ll})/gu, 'o'],
   // "GriIl", "EI Sol"
   [/(?<=\p{Ll})(?<!Mc)I|(?<=\b\p{Lu})I(?=\p{Ll})|(?<=\b[AE])I(?= \p{Lu}\p{Ll})/gu, 'l'],
   // "lndian", "lHOP"
   [/(?<![\p{L}'])l(?=[cdmnrstz]\p{L}|n\b|\p{Lu}{2})/gu, 'I'],
-  // "$12. 50", "$ 12 .50"
-  [/(?<=[$£€₹] ?\d+)(?: \.|\. )(?=\d\d\b)/g, '.'],
-  // "2 Okt 202610:05"
-  [/(?<=\b20\d\d)(?=\d\d?:\d\d)/g, ' '],
+  // Added spaces: "$12. 50", "£1 6.26", "6:1 1", "1 . Dez", "31 st"
+  [/(?<=[$£€₹] ?\d+\.) (?=\d\d\b)|(?<=[$£€₹]\d+) (?=\d+\.\d\d\b)|(?<=(?:[$£€₹]\d+\.|\d:)\d) (?=\d\b)/g, ''],
+  [/(?<=\d) (?=\.|(?:st|nd|rd|th)\b)/g, ''],
+  // Lost spaces: "2 Okt 202610:05", "01/15/279:23"
+  [/(?<=\b20\d\d|\d[./]\d\d?[./](?!20)\d\d)(?=\d\d?:\d\d)/g, ' '],
   [/\s+/g, ' '],
 ];
 

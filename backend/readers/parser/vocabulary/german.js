@@ -2,10 +2,12 @@ export const GERMAN = {
   completed: 'geliefert, zugestellt, abgeschlossen, abgeholt, ausgeliefert',
   cancelled: `storniert, abgebrochen, abgelehnt, fehlgeschlagen, erstattet, zurückerstattet, rückerstattet,
     nicht geliefert, nicht zugestellt`,
+  condition: 'wird, werden, kann, wenn',
   refund: 'erstattet, zurückerstattet, rückerstattet, erstattung, rückerstattung',
   partial: 'teilweise',
   itemUnit: 'artikel, gericht, gerichte, produkt, produkte, position, positionen',
-  ride: 'fahrt',
+  vehicle: 'fahrt',
+  ride: 'fahrt nach, fahrt zum, fahrt zur, erneut buchen',
 
   subtotal: 'zwischensumme, warenwert, bestellwert',
   total: 'gesamt, gesamtbetrag, gesamtsumme, gesamtpreis, summe, endbetrag, betrag, bezahlt, insgesamt',
@@ -22,9 +24,11 @@ export const GERMAN = {
   free: 'gratis, kostenlos',
   promotion: 'gespart, spare, sparen, sparst, ersparnis, punkte, gültig, mindestbestellwert',
 
-  historyHeading: 'bestellverlauf, frühere bestellungen, vergangene bestellungen',
+  historyHeading: `bestellungen, meine bestellungen, deine bestellungen, bestellverlauf,
+    frühere bestellungen, vergangene bestellungen`,
   restaurantLabel: 'bestellung bei, bestellt bei, bestellung von, beleg für',
-  personLabel: 'fahrer, fahrerin, kurier, lieferadresse, adresse, kunde, hallo, danke, dank, guten appetit',
+  personLabel: 'fahrer, fahrerin, kurier, lieferadresse, adresse, kunde',
+  greeting: 'hallo, danke, dank, guten appetit, dein, deine, ihre, wir',
   action: 'erneut bestellen, nochmal bestellen, wieder bestellen, bewerten, ansehen, anzeigen',
   interface: `bestellung, bestellungen, bestellt, bestellnummer, bestelldetails, bestellübersicht, bestelldatum,
     übersicht, beleg, rechnung, quittung, hilfe, konto, suche, start, alle, datum, uhrzeit, zahlung, nr, deine,
@@ -32,6 +36,8 @@ export const GERMAN = {
 
   orderScreen:
     'bestellung, bestellungen, bestellverlauf, bestellt, geliefert, zugestellt, lieferkosten, artikel',
+  pastOrder: 'beleg, quittung, bezahlt, bestellt am, erneut bestellen',
+  checkoutButton: 'weiter, bezahlen',
   checkoutScreen: `warenkorb, kasse, jetzt bestellen, zahlungspflichtig, kostenpflichtig, bestellen und bezahlen,
     bestellung aufgeben`,
   unrelatedScreen: 'kontostand, umsätze, überweisung, lastschrift, versand, versandkosten, tisch, rückgeld',

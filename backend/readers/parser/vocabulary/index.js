@@ -2,26 +2,56 @@
  * Matches text against the vocabulary tables. Each table maps a kind to comma-separated terms. All languages
  * apply at once, because an app's language need not be that of the phone.
  */
+import { DELIVERY_SERVICES } from '@doughkeep/core/deliveryServices';
 import { foldText } from '@doughkeep/core/text';
 import { ENGLISH } from './english.js';
 import { GERMAN } from './german.js';
 import { INDONESIAN } from './indonesian.js';
 
 const LANGUAGES = [ENGLISH, GERMAN, INDONESIAN];
+// Parts of larger apps, which DELIVERY_SERVICES does not offer for blocking.
+const OTHER_SERVICE_NAMES = ['GoFood', 'GrabFood', 'ShopeeFood'];
 
 /** Recognition adds and drops spaces and confuses "i" with "l", so a term's pattern allows all three. */
 function buildTermPattern(term) {
   return [...term].map((letter) => ('il'.includes(letter) ? '[il]' : letter)).join('[ -]?');
 }
 
-function compileKind(kind) {
-  const terms = LANGUAGES.flatMap((language) => language[kind].split(','))
-    .map((term) => foldText(term).replace(/\s/g, ''))
-    .sort((first, second) => second.length - first.length);
-  return new RegExp(`(?<!\\p{L})(?:${terms.map(buildTermPattern).join('|')})(?!'?\\p{L})`, 'gu');
+function compileTerms(terms) {
+  const patterns = terms
+    .map((term) => foldText(term).replace(/\P{L}/gu, ''))
+    .sort((first, second) => second.length - first.length)
+    .map(buildTermPattern);
+  return new RegExp(`(?<!\\p{L})(?:${patterns.join('|')})(?!'?\\p{L})`, 'gu');
 }
 
-const PATTERNS = Object.fromEntries(Object.keys(ENGLISH).map((kind) => [kind, compileKind(kind)]));
+function listTerms(kind) {
+  return LANGUAGES.flatMap((language) => language[kind].split(','));
+}
+
+const PATTERNS = {
+  ...Object.fromEntries(Object.keys(ENGLISH).map((kind) => [kind, compileTerms(listTerms(kind))])),
+  // A service's logo is prominent, but it is not the restaurant.
+  serviceName: compileTerms([...DELIVERY_SERVICES.map(({ name }) => name), ...OTHER_SERVICE_NAMES]),
+};
+
+const MIN_JOINED_WORD_LENGTH = 2;
+const WORDS = new Set(foldText(LANGUAGES.flatMap(Object.values).join()).match(/\p{L}+/gu));
+
+function separateWord(word) {
+  const key = foldText(word);
+  if (WORDS.has(key)) return word;
+  for (let index = key.length - MIN_JOINED_WORD_LENGTH; index > MIN_JOINED_WORD_LENGTH; index -= 1) {
+    if (WORDS.has(key.slice(0, index)) && WORDS.has(key.slice(index)))
+      return `${word.slice(0, index)} ${word.slice(index)}`;
+  }
+  return word;
+}
+
+/** Restores a lost space between two vocabulary words: "Couriertip", "Deliveredon". */
+export function separateJoinedWords(text) {
+  return text.replace(/\p{L}+/gu, separateWord);
+}
 
 /** Returns the `{start, end}` offsets of the first term of `kind` in `text`, or null. */
 export function findTerm(text, kind) {

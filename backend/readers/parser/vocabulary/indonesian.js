@@ -1,9 +1,11 @@
 export const INDONESIAN = {
   completed: 'selesai, terkirim, diantar, diterima, sudah sampai, berhasil',
   cancelled: 'dibatalkan, batal, gagal, ditolak, dikembalikan, tidak berhasil',
+  condition: 'akan, dapat, bisa, jika',
   refund: 'dikembalikan, pengembalian',
   partial: 'sebagian',
   itemUnit: 'menu, porsi, barang, produk',
+  vehicle: 'mobil, motor',
   ride: 'perjalanan ke, isi saldo',
 
   subtotal: 'total harga, harga',
@@ -22,12 +24,15 @@ export const INDONESIAN = {
 
   historyHeading: 'riwayat, riwayat pesanan',
   restaurantLabel: 'restoran, resto, dari, pesanan dari, diambil dari',
-  personLabel: 'pengemudi, kurir, diantar ke, alamat, pelanggan, halo, hai, terima kasih, selamat menikmati',
+  personLabel: 'pengemudi, kurir, diantar ke, alamat, pelanggan',
+  greeting: 'halo, hai, terima kasih, makasih, selamat, kamu, anda',
   action: 'pesan lagi, pesan ulang, beri nilai, beri penilaian, lihat',
   interface: `pesanan, pesananmu, pemesanan, rincian, ringkasan, informasi, pembayaran, waktu, tanggal, bantuan,
     beranda, aktivitas, semua, makanan, dana, saya, sudah, telah, pada, pukul, dan`,
 
   orderScreen: 'pesanan, pesananmu, pemesanan, pesan lagi, diantar, pengiriman, ongkir',
+  pastOrder: 'struk, dibayar, lunas, waktu pemesanan, pesan lagi',
+  checkoutButton: 'lanjut, lanjutkan, bayar',
   checkoutScreen: 'keranjang, pesan sekarang, buat pesanan, konfirmasi pesanan, bayar sekarang',
   unrelatedScreen: 'saldo, mutasi, rekening, kasir, meja, kembalian',
 };

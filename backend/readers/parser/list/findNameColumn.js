@@ -1,0 +1,61 @@
+/** A list prints every restaurant in one style and column: the most prominent that recurs once per order. */
+import { inferCuisine } from '@doughkeep/core/cuisines';
+import { ALIGNMENTS, calculateMedian, findBest, getProminence, isAligned, isSameStyle } from '../geometry.js';
+import { hasClearDay, hasPrice, isInteger, isPossibleName } from '../text/phraseQueries.js';
+
+// Relative to the screen's median. Beyond it, heavier text is a title and no likelier to be a name.
+const MAX_RELATIVE_PROMINENCE = 1.9;
+
+// Factors of a column's score. Each marks something that is more typical of buttons than of names.
+const REPEATED_TEXT_FACTOR = 0.72;
+const RIGHT_HALF_FACTOR = 0.85;
+const ALIGNMENT_FACTORS = { left: 1, center: 0.85, right: 0.85 };
+
+function estimateOrderCount(phrases) {
+  const counts = [hasClearDay, hasPrice, ({ status }) => status].map(
+    (predicate) => phrases.filter(predicate).length,
+  );
+  return Math.max(1, calculateMedian(counts));
+}
+
+function buildColumn(sample, candidates, alignment) {
+  const members = candidates.filter(
+    (other) => isSameStyle(sample, other) && isAligned(sample, other, [alignment]),
+  );
+  return { members, alignment };
+}
+
+function calculatePenaltyFactor({ members, alignment }, imageWidth) {
+  const [{ text }] = members;
+  const isRepeatedText =
+    members.length > 1 && members.every((member) => member.text === text) && !inferCuisine(text);
+  const isInRightHalf = members.every(({ left }) => left > imageWidth / 2);
+  return (
+    ALIGNMENT_FACTORS[alignment] *
+    (isRepeatedText ? REPEATED_TEXT_FACTOR : 1) *
+    (isInRightHalf ? RIGHT_HALF_FACTOR : 1)
+  );
+}
+
+/** Returns the phrases, from top to bottom, that have the style and the position of a restaurant's name. */
+export function findNameColumn(phrases, imageWidth) {
+  const candidates = phrases.filter((phrase) => isPossibleName(phrase) && !hasClearDay(phrase));
+  if (candidates.length === 0) return [];
+  const orderCount = estimateOrderCount(phrases);
+  const maxProminence = MAX_RELATIVE_PROMINENCE * calculateMedian(phrases.map(getProminence));
+
+  const columns = ALIGNMENTS.flatMap((alignment) =>
+    candidates.map((sample) => buildColumn(sample, candidates, alignment)),
+  );
+  const { members, alignment } = findBest(columns, (column) => {
+    const prominence = Math.min(maxProminence, calculateMedian(column.members.map(getProminence)));
+    const coverage = Math.min(1, new Set(column.members.map(({ top }) => top)).size / orderCount);
+    return prominence * Math.sqrt(coverage) * calculatePenaltyFactor(column, imageWidth);
+  });
+
+  // Regrouping around the typical member recovers names that an atypical sample left out, and "1947".
+  const strokeWidth = calculateMedian(members.map((member) => member.strokeWidth));
+  const typicalMember = members.find((member) => member.strokeWidth === strokeWidth);
+  const typicalColumn = buildColumn(typicalMember, [...candidates, ...phrases.filter(isInteger)], alignment);
+  return phrases.filter((phrase) => members.includes(phrase) || typicalColumn.members.includes(phrase));
+}

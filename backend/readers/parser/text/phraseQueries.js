@@ -1,0 +1,61 @@
+import { findBest } from '../geometry.js';
+import { hasTerm } from '../vocabulary/index.js';
+import { ORDER_NUMBER_PATTERN } from './readPhrases.js';
+
+const QUANTITY_PATTERN = /^\d+ ?[x×] |[ \d][x×] ?\d+(?!\p{L})|×/iu;
+
+const MIN_SENTENCE_WORD_COUNT = 5;
+
+// In "Tuesday · Dec 1" the phrase with a month says more, and "Cafe 4 July" only ends like a date.
+const DATE_MERITS = [
+  hasClearDay,
+  ({ printedDate }) => printedDate.month !== null,
+  ({ followsFreeText }) => !followsFreeText,
+];
+
+export function isSentence({ text }) {
+  return text.split(' ').filter((word) => /^\p{Ll}/u.test(word)).length >= MIN_SENTENCE_WORD_COUNT;
+}
+
+export function isInteger({ text }) {
+  return /^\d+$/.test(text);
+}
+
+export function hasPrice(phrase) {
+  return phrase.prices.length > 0;
+}
+
+/** Tests for a printed day, as opposed to a month heading. */
+export function hasDay({ printedDate }) {
+  return printedDate !== null && (printedDate.day !== null || printedDate.month === null);
+}
+
+/** Tests for a day that is not part of other text, such as the address "12 March Lane". */
+export function hasClearDay(phrase) {
+  return hasDay(phrase) && (phrase.freeWordCount === 0 || phrase.time !== null);
+}
+
+/** Tests for free text that is neither a sentence, an ordered item, an order number nor an offer. */
+export function isPossibleName(phrase) {
+  const isOffer = (hasPrice(phrase) || phrase.text.includes('%')) && hasTerm(phrase.label, 'promotion');
+  return (
+    phrase.freeWordCount > 0 &&
+    !isOffer &&
+    !isSentence(phrase) &&
+    !QUANTITY_PATTERN.test(phrase.text) &&
+    !ORDER_NUMBER_PATTERN.test(phrase.text)
+  );
+}
+
+/** Returns the first of the phrases that most clearly give an order's date, or undefined. */
+export function findDatePhrase(phrases) {
+  const datePhrases = phrases.filter((phrase) => hasDay(phrase) && !hasTerm(phrase.label, 'promotion'));
+  return findBest(datePhrases, (phrase) => DATE_MERITS.filter((hasMerit) => hasMerit(phrase)).length);
+}
+
+/** Returns `datePhrase` when it has a time, or else the first of `phrases` with a time and no free text. */
+export function findTimePhrase(datePhrase, phrases) {
+  return datePhrase?.time
+    ? datePhrase
+    : phrases.find(({ time, freeWordCount }) => time && freeWordCount === 0);
+}

@@ -1,0 +1,182 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { readFields } from './parseScreenText.js';
+
+describe('parseScreenshot warnings on lists', () => {
+  test('marks a failed payment as cancelled', () => {
+    const screen = `
+      *Dosa Corner          ₹300
+      9 Dec · Delivered
+
+      *Dosa Corner          ₹300
+      9 Dec · Payment failed`;
+    assert.deepEqual(readFields(screen, ['total', 'status'], { currency: 'INR', locale: 'en-IN' }), [
+      [30000, 'completed'],
+      [30000, 'cancelled'],
+    ]);
+  });
+
+  test('flags only the order in another currency', () => {
+    const screen = `
+      *Dosa Corner          ₹250
+      9 Dec · Delivered
+
+      *Saffron              ₹400
+      7 Dec · Delivered
+
+      *Blue Door            AED 45.00
+      2 Dec · Delivered`;
+    assert.deepEqual(
+      readFields(screen, ['currency', 'total', 'warnings'], { currency: 'INR', locale: 'en-IN' }),
+      [
+        ['INR', 25000, []],
+        ['INR', 40000, []],
+        ['AED', 4500, ['foreign_currency']],
+      ],
+    );
+  });
+
+  test('returns no total for an unsupported currency', () => {
+    const screen = `
+      *Blue Door            QAR 45.00
+      Dec 2 · Delivered`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [
+      [null, ['missing_total', 'foreign_currency']],
+    ]);
+  });
+
+  test('keeps rows without dates', () => {
+    const screen = `
+      *Past orders
+
+      *Blue Door            $21.50
+
+      *Saffron              $18.00`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [
+      [2150, ['missing_date']],
+      [1800, ['missing_date']],
+    ]);
+  });
+
+  test('flags a row whose name is above the screen', () => {
+    const screen = `
+      Dec 9 · $21.50
+
+      *Saffron
+      Dec 2 · $18.00 · 1 item`;
+    assert.deepEqual(readFields(screen, ['restaurant', 'warnings']), [
+      [null, ['cut_off', 'missing_restaurant']],
+      ['Saffron', []],
+    ]);
+  });
+
+  test('does not give the status of a cut-off row to the next row', () => {
+    const screen = `
+      Cancelled
+
+      *Blue Door
+      Dec 9 · $21.50 · 2 items
+
+      *Saffron
+      Dec 2 · $18.00 · 1 item`;
+    assert.deepEqual(readFields(screen, ['status']), [['completed'], ['completed']]);
+  });
+
+  test('flags a last row whose status line may be below the screen', () => {
+    const screen = `
+      *Blue Door
+      Dec 9 · $21.50 · 2 items
+      Cancelled
+
+      *Saffron
+      Dec 2 · $18.00 · 1 item`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[[]], [['cut_off']]]);
+  });
+
+  test('does not take an item price for a total that is below the screen', () => {
+    const screen = `
+      *Blue Door            Dec 9
+      Lemonade              $3.00
+      *Order total          *$21.50
+
+      *Saffron              Dec 2
+      Lamb Korma            $15.00`;
+    assert.deepEqual(readFields(screen, ['total']), [[2150], [null]]);
+  });
+
+  test('keeps a misread cut-off date from shifting the year of later rows', () => {
+    const screen = `
+      ~Jan 28 · $21.50
+
+      *Saffron
+      Dec 2 · $18.00 · 1 item`;
+    assert.deepEqual(readFields(screen, ['date']), [['2026-01-28'], ['2026-12-02']]);
+  });
+
+  test('flags an amount of low confidence', () => {
+    const screen = `
+      *Blue Door            ?$21.50
+      Dec 9 · Delivered`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[['low_confidence']]]);
+  });
+
+  test('flags an amount that lacks the decimals of the other rows', () => {
+    const screen = `
+      *Blue Door            $215
+      Dec 9 · Delivered
+
+      *Saffron              $18.00
+      Dec 2 · Delivered`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[['low_confidence']], [[]]]);
+  });
+
+  test('flags an amount that lacks the symbol of the other rows', () => {
+    const screen = `
+      *Dosa Corner          3,536
+      9 Dec · Delivered
+
+      *Saffron              ₹400
+      7 Dec · Delivered`;
+    assert.deepEqual(readFields(screen, ['warnings'], { currency: 'INR', locale: 'en-IN' }), [
+      [['low_confidence']],
+      [[]],
+    ]);
+  });
+
+  test('flags an implausibly large total', () => {
+    const screen = `
+      *Blue Door            $2150
+      Dec 9 · Delivered`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[['ambiguous_total']]]);
+  });
+
+  test('takes the lower of two adjacent prices with a warning', () => {
+    const screen = `
+      *Blue Door            $26.50 $21.50
+      Dec 9 · Delivered`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [[2150, ['ambiguous_total']]]);
+  });
+
+  test('keeps a partly refunded order with a warning', () => {
+    const screen = `
+      *Blue Door            $21.50
+      Dec 9 · Delivered
+      Refunded $3.00`;
+    assert.deepEqual(readFields(screen, ['total', 'status', 'warnings']), [
+      [2150, 'completed', ['ambiguous_total']],
+    ]);
+  });
+
+  test('flags a row with an unknown status among delivered rows', () => {
+    const screen = `
+      *Blue Door            $21.50
+      Dec 9 · Delivered
+
+      *Saffron              $18.00
+      Dec 2 · Abandoned
+
+      *Taco Loco            $9.25
+      Dec 1 · Delivered`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[[]], [['low_confidence']], [[]]]);
+  });
+});

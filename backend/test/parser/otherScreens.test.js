@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { parseScreenText } from './parseScreenText.js';
+
+const SCREENS_WITHOUT_ORDERS = {
+  'a cart': `
+    *Dosa Corner
+    Masala Dosa           ₹180
+    Item Total            ₹180
+    Delivery Fee          ₹30
+    To Pay                ₹210`,
+  'a checkout with a date': `
+    *Taco Loco
+    Delivery · Jan 8, 6:45pm
+    Subtotal              $20.00
+    Total                 $20.00
+    *Complete order`,
+  'a checkout whose button reads Next': `
+    *Order Summary
+    Subtotal              $20.00
+    Total                 $20.00
+    *Next`,
+  'a menu with opening hours': `
+    *Taco Loco
+    Delivery · Today 10:00
+
+    *Carnitas Taco
+    $4.50
+
+    *Bean Burrito
+    $8.00
+
+    *Nachos
+    $6.00`,
+  'a bank statement': `
+    *Transactions
+    *Pizza Place          -$21.50
+    Dec 9
+
+    *Taco Loco            -$9.25
+    Dec 2`,
+  'a bank statement without a heading': `
+    *Pizza Place          -$21.50
+    Dec 9
+
+    *City Parking         -$9.25
+    Dec 2`,
+  'a chat': `
+    Yesterday 7:42 PM
+    That pizza was great but cost me $21.50
+    Delivered`,
+  'a dine-in bill': `
+    *Taco Loco
+    Server: Ana           12/09/2026
+    Subtotal              20.00
+    Tax                   1.60
+    Total                 21.60`,
+  'a ride receipt': `
+    Dec 9, 2026
+    Trip fare             $14.00
+    Booking Fee           $2.00
+    Total                 $16.00`,
+  'an empty history': `
+    *Past orders
+    Nothing here yet`,
+};
+
+describe('parseScreenshot on screens without orders', () => {
+  for (const [subject, screen] of Object.entries(SCREENS_WITHOUT_ORDERS)) {
+    test(`returns not_orders for ${subject}`, () => {
+      assert.deepEqual(parseScreenText(screen), { orders: [], failureCode: 'not_orders' });
+    });
+  }
+
+  test('returns unreadable when there is no text', () => {
+    assert.deepEqual(parseScreenText(''), { orders: [], failureCode: 'unreadable' });
+  });
+
+  test('reads a list under a floating cart button', () => {
+    const screen = `
+      *Taco Loco
+      Dec 9 · $9.25 · Delivered
+
+      View cart`;
+    assert.equal(parseScreenText(screen).orders.length, 1);
+  });
+});

@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { readFields } from './parseScreenText.js';
+
+describe('parseScreenshot on the details of a receipt', () => {
+  test('skips the service, a greeting and the courier for the name', () => {
+    const screen = `
+      *DoorDash
+      *Enjoy, Priya
+
+      Your Dasher
+      *Jordan
+
+      *Blue Door
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('reads a name after its label', () => {
+    const screen = `
+      *Acme Holdings Ltd
+      Restaurant Name: Blue Door
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('reads a name below a line that ends in "from"', () => {
+    const screen = `
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00
+
+      Picked up at 18:10 from
+      *Blue Door`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('reads a name that ends in "Restaurant"', () => {
+    const screen = `
+      *Blue Door Restaurant
+      Mill Road
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door Restaurant']]);
+  });
+
+  test('infers the cuisine from the items', () => {
+    const screen = `
+      *Blue Door
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['cuisine']), [['Indian']]);
+  });
+
+  test('prefers the first date to the date of payment', () => {
+    const screen = `
+      *Blue Door
+      Wednesday, Dec 9, 2026 at 12:20 AM
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00
+      Visa 1881 · 12/8/26, 11:41 PM   $20.00`;
+    assert.deepEqual(readFields(screen, ['date', 'time']), [['2026-12-09', '00:20']]);
+  });
+
+  test('does not take the time from the status bar', () => {
+    const screen = `
+      9:41                  80%
+      *Blue Door
+      Dec 9, 2026
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['time']), [[null]]);
+  });
+
+  test('keeps a receipt without a date', () => {
+    const screen = `
+      *Blue Door
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant', 'total', 'warnings']), [
+      ['Blue Door', 2000, ['missing_date']],
+    ]);
+  });
+
+  test('marks a cancelled order', () => {
+    const screen = `
+      *Your order was cancelled
+      *Blue Door
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['status']), [['cancelled']]);
+  });
+
+  test('ignores a cancellation policy', () => {
+    const screen = `
+      *Blue Door
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00
+      Orders cannot be cancelled`;
+    assert.deepEqual(readFields(screen, ['status']), [['completed']]);
+  });
+
+  test('keeps an order page whose first screen has no amount', () => {
+    const screen = `
+      *Blue Door
+      Order completed · Dec 9, 2026 at 8:15 PM
+
+      Your order
+      1   Lamb Korma
+      2   Miso Soup`;
+    assert.deepEqual(readFields(screen, ['restaurant', 'date', 'total', 'warnings']), [
+      ['Blue Door', '2026-12-09', null, ['missing_total']],
+    ]);
+  });
+});
