@@ -101,3 +101,15 @@ captureScreen('block-completed', { scenario: 'completed-block', route: 'Block' }
 captureScreen('block-home-active', { scenario: 'block' });
 
 captureScreen('block-home-permission-lost', { scenario: 'block', prepare: revokePermission });
+
+captureScreen('block-first-day', {
+  scenario: 'lock-selection',
+  route: 'Block',
+  prepare: (page) => callAction(page, 'startBlock', 365),
+});
+
+captureScreen('block-needs-apps', {
+  scenario: 'restored-block',
+  route: 'Block',
+  prepare: (page) => callAction(page, 'requestBlockerPermission'),
+});

@@ -1,4 +1,4 @@
-import { countBlockDays, formatInstant } from '@doughkeep/core/locks';
+import { countBlockDays, formatInstant, formatInstantDay } from '@doughkeep/core/locks';
 import { formatCount, pluralizeNoun } from '@doughkeep/core/text';
 import hourglassNotDone from '@iconify-icons/fluent-emoji-flat/hourglass-not-done';
 import locked from '@iconify-icons/fluent-emoji-flat/locked';
@@ -27,7 +27,8 @@ export function ActiveBlock() {
   const problem = LOCK_PROBLEMS[blockerStatus];
   const isEnforced = blockerStatus === 'ready';
   const { elapsedDayCount, remainingDayCount } = countBlockDays(block, now);
-  const endText = formatInstant(block.ends_at, now);
+  const endText =
+    remainingDayCount > 1 ? formatInstantDay(block.ends_at, now) : formatInstant(block.ends_at, now);
 
   return (
     <Screen
@@ -51,7 +52,7 @@ export function ActiveBlock() {
           unit={`${pluralizeNoun(remainingDayCount, 'day')} left`}
           title={
             elapsedDayCount === 0
-              ? 'Day one. You’re off.'
+              ? 'Day one starts now'
               : `${elapsedDayCount} of ${block.length_days} days done`
           }
           subtitle={`Opens again ${endText}`}

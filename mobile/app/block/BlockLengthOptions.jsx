@@ -6,7 +6,7 @@ import { useMoney } from '@/hooks/useMoney';
 
 /** A choice among `lengths` in days, each with its end date from `startDate` and the money it could keep. */
 export function BlockLengthOptions({ lengths, startDate, now, value, onChange }) {
-  const { formatCompactAmount } = useMoney();
+  const { formatRoundedAmount } = useMoney();
   const dailySpend = useAppStore((state) => state.profile.usual_daily_spend);
 
   return (
@@ -16,7 +16,7 @@ export function BlockLengthOptions({ lengths, startDate, now, value, onChange })
           key={lengthDays}
           title={`${lengthDays} days`}
           subtitle={`To ${formatInstantDay(buildBlock(lengthDays, startDate).ends_at, now)}`}
-          value={dailySpend > 0 && `Keep ${formatCompactAmount(dailySpend * lengthDays)}`}
+          value={dailySpend > 0 && `Keep ${formatRoundedAmount(dailySpend * lengthDays)}`}
           isSelected={lengthDays === value}
           onPress={() => onChange(lengthDays)}
         />

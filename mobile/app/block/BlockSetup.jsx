@@ -33,8 +33,8 @@ export function BlockSetup() {
       <IntroductionCard
         background="brand"
         illustration={locked}
-        title="Take it off the menu"
-        message="Delivery apps and their websites stay shut, even with Doughkeep closed."
+        title="Take delivery off the menu"
+        message="Apps and websites stay shut, even with Doughkeep closed."
       />
       <Heading>For how long?</Heading>
       <BlockLengthOptions

@@ -21,7 +21,7 @@ export function EndedBlock() {
         rightSource={sun}
         background="tintGreen"
         title="Block ended early"
-        message="It happens. Your streak starts again, and so can you."
+        message="It happens. Your streak starts again, and your goals keep what they’ve saved."
       >
         <BlockResults background="surface" />
       </StateMessage>

@@ -52,5 +52,5 @@ export function SelectionTiles() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, paddingVertical: 14, paddingRight: 12 },
+  tile: { flexGrow: 1, gap: 0, padding: 14, paddingRight: 8 },
 });

@@ -17,7 +17,7 @@ const BLOCK_TERMS = [
     icon: 'calendar-outline',
     tint: 'tintPurple',
     title: 'It outlasts your subscription',
-    subtitle: 'If Plus ends first, the block still runs to its last day.',
+    subtitle: 'If you cancel Plus or it runs out, the block still runs to its last day.',
   },
 ];
 

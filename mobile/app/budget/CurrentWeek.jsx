@@ -3,7 +3,7 @@ import greenSalad from '@iconify-icons/fluent-emoji-flat/green-salad';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Heading } from '@/components/AppText';
+import { AppText, Heading } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
@@ -33,8 +33,13 @@ export function CurrentWeek({ week }) {
 
   return (
     <>
-      <WeekSummaryCard week={week} />
-      {week.status !== 'within' && <Notice message={STATUS_MESSAGES[week.status]} />}
+      <WeekSummaryCard week={week}>
+        {week.status !== 'within' && (
+          <AppText variant="caption" aria-live="polite">
+            {STATUS_MESSAGES[week.status]}
+          </AppText>
+        )}
+      </WeekSummaryCard>
       {!hasPlus && (
         <Notice tone="warning" message="Plus has ended, so your budget stops after Sunday.">
           <Button label="Keep it going" variant="tonal" isCompact onPress={() => openPlusScreen('Budget')} />

@@ -11,6 +11,7 @@ export function PastWeekRow({ week }) {
   const { formatAmount } = useMoney();
   const today = useAppStore((state) => state.today);
   const isOver = week.status === 'over';
+  const differenceText = `${formatAmount(Math.abs(week.remaining))} ${isOver ? 'over' : 'under'}`;
   const color = isOver ? 'danger' : 'success';
 
   return (
@@ -18,7 +19,7 @@ export function PastWeekRow({ week }) {
       <Row gap={4} justify="space-between" wrap>
         <AppText variant="strong">{`${formatDate(week.startDate, 'short')} – ${formatDateNear(week.endDate, today, 'short')}`}</AppText>
         <AppText variant="captionStrong" color={color}>
-          {isOver ? 'Over budget' : `${formatAmount(week.remaining)} under`}
+          {week.remaining === 0 ? 'All spent' : differenceText}
         </AppText>
       </Row>
       <ProgressBar progress={week.spent / week.budget} label="Budget spent" color={color} height={8} />

@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SPACING } from '@/constants/theme';
 import { useAppStore } from '@/context/StoreContext';
+import { useTheme } from '@/context/ThemeContext';
 import { useMoney } from '@/hooks/useMoney';
 
 const STATUS_STYLES = {
@@ -20,8 +21,9 @@ const STATUS_STYLES = {
   over: { background: 'tintRed', barColor: 'danger', illustration: moneyWithWings, label: 'Over budget' },
 };
 
-/** What is spent and left of the current budget `week`. The children follow underneath. */
+/** What is spent and left of the current budget `week`. The children form a row under a divider. */
 export function WeekSummaryCard({ week, onPress, children }) {
+  const { colors } = useTheme();
   const { formatAmount } = useMoney();
   const today = useAppStore((state) => state.today);
   const { background, barColor, illustration, label } = STATUS_STYLES[week.status];
@@ -43,11 +45,16 @@ export function WeekSummaryCard({ week, onPress, children }) {
           {remainingDayCount === 1 ? 'Last day' : `${formatCount(remainingDayCount, 'day')} to go`}
         </AppText>
       </Row>
-      {children}
+      {children && (
+        <Row gap={8} style={[styles.footer, { borderColor: colors.track }]}>
+          {children}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingHorizontal: SPACING.page },
+  footer: { marginTop: 4, paddingTop: 12, borderTopWidth: 1 },
 });

@@ -57,11 +57,7 @@ export function GymControls() {
       <Card>
         <SwitchRow
           title="Lock after workouts"
-          subtitle={
-            isGymLocked
-              ? 'Switching off won’t end this lock'
-              : `Reads only when they ended, from ${HEALTH_STORE_NAME}`
-          }
+          subtitle={isGymLocked ? 'Switching off won’t end this lock' : `Uses ${HEALTH_STORE_NAME}`}
           value={isWorking}
           isDisabled={isUnavailable}
           onChange={(shouldEnable) => (shouldEnable ? switchOn() : disableGymMode())}

@@ -3,6 +3,8 @@ import locked from '@iconify-icons/fluent-emoji-flat/locked';
 import runningShoe from '@iconify-icons/fluent-emoji-flat/running-shoe';
 import { useEffect } from 'react';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FactList } from '@/components/FactList';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -22,6 +24,21 @@ import { GymLockCard } from './GymLockCard';
 
 const DESCRIPTION = 'Delivery apps lock for a few hours after you train, right when you’re hungriest.';
 
+const GYM_MODE_TERMS = [
+  {
+    icon: 'lock-closed-outline',
+    tint: 'background',
+    title: 'A lock runs to its end',
+    subtitle: 'Only “I ordered” lifts it, and that resets your streak.',
+  },
+  {
+    icon: 'heart-outline',
+    tint: 'background',
+    title: 'Workouts stay on this phone',
+    subtitle: 'We only look at when one ended.',
+  },
+];
+
 function LeadCard() {
   const { isOn, isGymLocked } = useGymMode();
   const problem = LOCK_PROBLEMS[useBlockerStatus()];
@@ -32,7 +49,7 @@ function LeadCard() {
     <IntroductionCard
       background="accent"
       illustration={flexedBiceps}
-      title="Don’t undo the workout"
+      title="Train, then eat at home"
       message={DESCRIPTION}
     />
   );
@@ -40,7 +57,7 @@ function LeadCard() {
 
 export function GymModeScreen({ navigation }) {
   const { hasPlus } = usePlusGate();
-  const { isGymLocked, hasLostAccess } = useGymMode();
+  const { isOn, isGymLocked, hasLostAccess } = useGymMode();
   const syncWorkouts = useAppStore((state) => state.syncWorkouts);
   const disableGymMode = useAppStore((state) => state.disableGymMode);
 
@@ -74,6 +91,11 @@ export function GymModeScreen({ navigation }) {
         <Notice message="Plus has ended. This lock finishes, and no new one starts." />
       )}
       <SelectionCard />
+      {!isOn && !isGymLocked && (
+        <Card background="surface">
+          <FactList facts={GYM_MODE_TERMS} />
+        </Card>
+      )}
       {hasLostAccess && <Button label="Stop using gym mode" variant="text" onPress={disableGymMode} />}
     </Screen>
   );

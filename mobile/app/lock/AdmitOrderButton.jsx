@@ -2,8 +2,9 @@ import { formatCount } from '@doughkeep/core/text';
 import { useState } from 'react';
 import { AmountField } from '@/components/AmountField';
 import { AppText } from '@/components/AppText';
+import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { FooterCaption } from '@/components/FooterCaption';
 import { showToast } from '@/components/ToastHost';
 import { useAdmittedOrderForm } from '@/hooks/useAdmittedOrderForm';
 import { useBlock } from '@/hooks/useBlock';
@@ -18,16 +19,18 @@ function AdmitOrderSheet({ lockName, onClose }) {
   });
   const streakText = cleanDayCount > 0 ? `your ${formatCount(cleanDayCount, 'clean day')}` : 'your streak';
 
+  // The keep button covers "I ordered", so that the second press of a double tap cannot end the lock.
+  const footer = (
+    <>
+      <Button label="Yes, I ordered" variant="danger" onPress={submitOrder} />
+      <Button label={`Keep my ${lockName}`} onPress={onClose} />
+      <FooterCaption>There’s no undo.</FooterCaption>
+    </>
+  );
+
   return (
-    <ConfirmSheet
-      title={`End your ${lockName}?`}
-      message={`This logs an order, opens the delivery apps and resets ${streakText} to zero. There’s no undo.`}
-      confirmLabel="Yes, I ordered"
-      cancelLabel={`Keep my ${lockName}`}
-      isDestructive
-      onConfirm={submitOrder}
-      onClose={onClose}
-    >
+    <BottomSheet title={`End your ${lockName}?`} footer={footer} onClose={onClose}>
+      <AppText color="textMuted">{`This logs an order, opens the delivery apps and resets ${streakText} to zero.`}</AppText>
       <AmountField
         control={control}
         name="total"
@@ -37,21 +40,19 @@ function AdmitOrderSheet({ lockName, onClose }) {
         isLarge
         selectTextOnFocus
       />
-    </ConfirmSheet>
+    </BottomSheet>
   );
 }
 
 /** The one way out of a lock. It needs no subscription, and its parent unmounts it when the lock ends. */
 export function AdmitOrderButton() {
-  const lockName = useBlock().status === 'active' ? 'block' : 'gym lock';
+  const lockName = useBlock().status === 'active' ? 'block' : 'lock';
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <Button label="I ordered" variant="danger" onPress={() => setIsConfirming(true)} />
-      <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
-        {`This ends the ${lockName} and resets your streak.`}
-      </AppText>
+      <FooterCaption>{`This ends the ${lockName} and resets your streak.`}</FooterCaption>
       {isConfirming && <AdmitOrderSheet lockName={lockName} onClose={() => setIsConfirming(false)} />}
     </>
   );

@@ -2,7 +2,7 @@
 export const LOCK_PROBLEMS = {
   needs_permission: {
     title: 'Blocking is switched off',
-    message: 'Doughkeep doesn’t have permission on this phone, so delivery apps open as usual.',
+    message: 'Without your permission on this phone, delivery apps open as usual.',
     actionLabel: 'Turn blocking on',
   },
   needs_selection: {

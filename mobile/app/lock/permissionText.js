@@ -32,7 +32,7 @@ const SCREEN_TIME_TEXT = {
 
 // Google Play requires this disclosure, and an explicit agreement to it, before Accessibility settings open.
 const ACCESSIBILITY_TEXT = {
-  title: 'Blocking needs accessibility access',
+  title: 'Blocking needs your OK to use Accessibility',
   message:
     'Doughkeep uses Android’s Accessibility service to block the apps and websites you choose, even while Doughkeep is closed.',
   facts: [

@@ -1,6 +1,7 @@
 import hourglassNotDone from '@iconify-icons/fluent-emoji-flat/hourglass-not-done';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { StateMessage } from '@/components/StateMessage';
@@ -8,12 +9,13 @@ import { showToast } from '@/components/ToastHost';
 import { useServices } from '@/context/ServicesContext';
 import { useAppStore } from '@/context/StoreContext';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
-import { useIsShortWindow } from '../reveal/useIsShortWindow';
 import { PaywallLayout } from './PaywallLayout';
 import { PlanOptions } from './PlanOptions';
 import { PlusFeatures } from './PlusFeatures';
 import { PurchaseButton } from './PurchaseButton';
 import { useRestorePurchases } from './useRestorePurchases';
+
+const MIN_FULL_LAYOUT_HEIGHT = 780;
 
 /** Leaves for `nextRoute`, or else the previous screen, after a purchase, a restore or a late approval. */
 function useSubscriberRedirect(navigation, nextRoute) {
@@ -34,7 +36,7 @@ function useSubscriberRedirect(navigation, nextRoute) {
 
 export function PaywallScreen({ navigation, route }) {
   const { billing } = useServices();
-  const isCompact = useIsShortWindow();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const isPending = useAppStore((state) => state.purchaseStatus === 'pending');
   const dismissPurchaseOutcome = useAppStore((state) => state.dismissPurchaseOutcome);
   const abandonPendingPurchase = useAppStore((state) => state.abandonPendingPurchase);
@@ -55,7 +57,7 @@ export function PaywallScreen({ navigation, route }) {
         <StateMessage
           source={hourglassNotDone}
           title="Waiting for approval"
-          message="The store is still confirming your purchase. Plus switches on by itself when it goes through."
+          message="Plus switches on by itself as soon as the store confirms your purchase."
         >
           <Button label="Got it" onPress={layoutProps.onClose} />
           <Button label="It was declined, start over" variant="text" onPress={abandonPendingPurchase} />

@@ -18,7 +18,7 @@ const FEATURES = [
 
 export function PlusFeatures() {
   return (
-    <Column gap={10}>
+    <Column gap={8}>
       {FEATURES.map(({ illustration, label }, rowIndex) => (
         <Row key={label}>
           <IllustrationDisc source={illustration} background={getTint(rowIndex)} />

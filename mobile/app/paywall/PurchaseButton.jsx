@@ -1,16 +1,14 @@
 import { formatCount } from '@doughkeep/core/text';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FooterCaption } from '@/components/FooterCaption';
 import { Column } from '@/components/Layout';
 import { useAppStore } from '@/context/StoreContext';
 import { formatPlanPrice } from './planText';
 
 const OUTCOMES = {
   cancelled: { color: 'textMuted', message: 'Purchase canceled. You weren’t charged.' },
-  failed: {
-    color: 'danger',
-    message: 'That didn’t go through. Try again, or tap Restore if you were charged.',
-  },
+  failed: { color: 'danger', message: 'That didn’t go through. Please try again.' },
 };
 
 /** Buys `plan`. The outcome of an unsuccessful attempt is above the button, and the renewal terms below. */
@@ -30,9 +28,9 @@ export function PurchaseButton({ plan }) {
         label={plan.trialDays ? 'Start my free trial' : 'Subscribe'}
         onPress={() => purchasePlan(plan.id)}
       />
-      <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+      <FooterCaption>
         {`${trialText}${formatPlanPrice(plan)}.\nRenews automatically until you cancel.`}
-      </AppText>
+      </FooterCaption>
     </Column>
   );
 }

@@ -13,14 +13,12 @@ import { selectBlockerStatus, selectIsLocked } from './selectors';
 function createBlockActions({ set, get, services: { clock, ids } }) {
   return {
     /** Resolves whether the block started. It never replaces an active block. */
-    async startBlock(lengthDays) {
-      const state = get();
-      const now = clock.getNow();
-      const canStart =
-        state.entitlement.active &&
-        selectBlockerStatus(state) === 'ready' &&
-        !isBlockActive(state.block, now);
-      return canStart && state.commitLockChanges({ block: buildBlock(lengthDays, now) });
+    startBlock(lengthDays) {
+      return get().commitLockChanges((state) => {
+        const now = clock.getNow();
+        const canBlock = state.entitlement.active && selectBlockerStatus(state) === 'ready';
+        return canBlock && !isBlockActive(state.block, now) ? { block: buildBlock(lengthDays, now) } : null;
+      });
     },
 
     extendBlock(lengthDays) {

@@ -17,15 +17,10 @@ function createBlockerActions({ set, get, services: { appBlocker, clock } }) {
   const enqueueTask = createTaskQueue();
 
   // Losing Screen Time access voids the picker's token, and iOS cannot tell a void token from a valid one.
-  function savePermission(hasBlockerPermission) {
+  function discardPickedApps() {
     const { lockSelection } = get();
-    if (hasBlockerPermission || lockSelection.picked_apps === null) set({ hasBlockerPermission });
-    else
-      set({
-        hasBlockerPermission,
-        lockSelection: { ...lockSelection, picked_apps: null },
-        hasLostPickedApps: true,
-      });
+    if (lockSelection.picked_apps === null) return;
+    set({ lockSelection: { ...lockSelection, picked_apps: null }, hasLostPickedApps: true });
   }
 
   /** Applies or releases the lock of `state`, and resolves whether the app blocker works. */
@@ -45,7 +40,12 @@ function createBlockerActions({ set, get, services: { appBlocker, clock } }) {
 
   async function enforceState(state) {
     try {
-      savePermission(await updateBlocker(state));
+      const hasBlockerPermission = await updateBlocker(state);
+      set({ hasBlockerPermission });
+      // iOS can report "undetermined" for a moment after a launch, which voids nothing.
+      if (!hasBlockerPermission && (await appBlocker.getPermissionStatus()) !== 'undetermined') {
+        discardPickedApps();
+      }
     } catch (error) {
       console.warn(error);
       set({ hasBlockerPermission: false });
@@ -53,24 +53,30 @@ function createBlockerActions({ set, get, services: { appBlocker, clock } }) {
     return get().hasBlockerPermission;
   }
 
-  async function enforceChanges(changes) {
-    const isEnforced = await enforceState({ ...get(), ...changes });
-    if (isEnforced) set(changes);
+  async function enforceTransition(getChanges) {
+    const changes = getChanges(get());
+    if (changes === null) return false;
+
+    if (await enforceState({ ...get(), ...changes })) {
+      set(changes);
+      return true;
+    }
     // Android stores a refused lock, and would enforce it once the permission returns.
-    else await updateBlocker(get());
-    return isEnforced;
+    await updateBlocker(get());
+    return false;
   }
 
   return {
     syncLock: () => enqueueTask(() => enforceState(get())),
 
-    /** Saves the state `changes` only if the phone enforces the resulting lock, and resolves whether it does. */
-    commitLockChanges: (changes) => enqueueTask(() => enforceChanges(changes)),
+    /** Saves `getChanges(state)` unless it is null or the phone refuses its lock. Resolves whether it did. */
+    commitLockChanges: (getChanges) => enqueueTask(() => enforceTransition(getChanges)),
 
     /** Resolves whether the app blocker works afterwards. */
     async requestBlockerPermission() {
+      if (get().hasBlockerPermission === false) discardPickedApps();
       if ((await appBlocker.requestPermission()) === 'granted') return get().syncLock();
-      savePermission(false);
+      set({ hasBlockerPermission: false });
       return false;
     },
 
@@ -78,8 +84,9 @@ function createBlockerActions({ set, get, services: { appBlocker, clock } }) {
     saveLockSelection(selection) {
       if (isSelectionEmpty(selection)) return 'empty';
       if (selection.domains.length > MAX_DOMAIN_COUNT) return 'too_many_domains';
-      if (selectIsLocked(get()) && !appBlocker.includesSelection(selection, get().lockSelection))
+      if (selectIsLocked(get()) && !appBlocker.includesSelection(selection, get().lockSelection)) {
         return 'weaker';
+      }
       set({ lockSelection: selection, hasLostPickedApps: false });
       return 'saved';
     },

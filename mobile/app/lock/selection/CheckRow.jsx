@@ -40,7 +40,7 @@ export function CheckRow({ title, subtitle, iconUri, isChecked, isRequired, onPr
         <Icon
           name={isRequired ? 'lock-closed' : checkIcon}
           size={24}
-          color={isChecked ? 'primary' : 'textMuted'}
+          color={isChecked && !isRequired ? 'primary' : 'textMuted'}
         />
       </Row>
     </Touchable>

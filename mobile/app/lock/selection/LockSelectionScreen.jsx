@@ -1,8 +1,8 @@
 import { DOMAIN_LIMIT_MESSAGE, formatSelection, hasSelectedApps } from '@doughkeep/core/locks';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FooterCaption } from '@/components/FooterCaption';
 import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -58,15 +58,9 @@ export function LockSelectionScreen({ navigation, route }) {
   const hasApps = hasSelectedApps(draft.selection);
   const footer = (
     <>
-      <AppText
-        variant="caption"
-        color="textMuted"
-        align="center"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.4}
-      >
+      <FooterCaption aria-live="polite">
         {formatSelection(draft.selection) || 'Nothing'} selected
-      </AppText>
+      </FooterCaption>
       <Button
         label={hasApps ? 'Save list' : 'Save without apps'}
         variant={hasApps ? 'primary' : 'outline'}
@@ -83,11 +77,7 @@ export function LockSelectionScreen({ navigation, route }) {
     >
       <Column gap={8} style={styles.tabs}>
         <SegmentedControl options={TABS} value={tab} onChange={setTab} />
-        {isLocked && (
-          <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
-            What you add stays until the lock ends.
-          </AppText>
-        )}
+        {isLocked && <FooterCaption>What you add stays until the lock ends.</FooterCaption>}
       </Column>
       <TabContent draft={draft} />
       {discardSheet}

@@ -19,7 +19,7 @@ export function listAppRows(installedApps, savedPackageNames) {
   const missingRow = {
     key: 'not-installed',
     title: 'Other delivery apps',
-    subtitle: `${formatCount(missingNames.length, 'app')} you don’t have, in case you install one`,
+    subtitle: `${formatCount(missingNames.length, 'more app')}, in case you install one`,
     packageNames: missingNames,
   };
 

@@ -1,0 +1,17 @@
+import { expect, test } from '@playwright/test';
+import { MOCK_BACKEND_URL } from '../support/captureScreen.js';
+import { openApp, pressControl } from '../support/openApp.js';
+
+test('a free user goes from Home through the paywall to an active block', async ({ page }) => {
+  await openApp(page, { scenario: 'streak', backendUrl: MOCK_BACKEND_URL });
+
+  await pressControl(page, 'Block apps');
+  await pressControl(page, 'Start my free trial');
+  await pressControl(page, 'Choose what to block');
+  await pressControl(page, 'I agree');
+  await pressControl(page, 'Save list');
+  await pressControl(page, 'Block for 30 days');
+  await pressControl(page, 'Start my block');
+
+  await expect(page.getByText('Opens again February 7')).toBeVisible();
+});
