@@ -1,2 +1,3 @@
+export * from './leaderboard.js';
 export * from './limits.js';
 export * from './schemas.js';

@@ -1,11 +1,11 @@
 import { ApiError } from './ApiError';
 
-const REQUEST_TIMEOUT_MS = 30_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 
 /** Resolves the response and its JSON body. A body that is not JSON comes from a proxy, not the backend. */
-async function fetchJson(url, { signal, ...request }) {
+async function fetchJson(url, { signal, timeoutMs = DEFAULT_TIMEOUT_MS, ...request }) {
   const timeoutController = new AbortController();
-  const timer = setTimeout(() => timeoutController.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
   try {
     const signals = [timeoutController.signal, signal].filter(Boolean);
     const response = await fetch(url, { ...request, signal: AbortSignal.any(signals) });
@@ -19,36 +19,50 @@ async function fetchJson(url, { signal, ...request }) {
 }
 
 export function createHttpClient({ backendUrl, session }) {
-  const unauthorizedListeners = new Set();
+  let sessionHandlers = { isSignedIn: () => false };
+
+  const buildUrl = (path) => `${backendUrl.replace(/\/$/, '')}${path}`;
+
+  /** Sends a request with `token`, which may be null. Resolves the JSON body or rejects with an ApiError. */
+  async function sendWithToken(token, method, path, { json, formData, ...fetchOptions } = {}) {
+    const headers = {};
+    if (token) headers.Authorization = `Bearer ${token}`;
+    if (json) headers['Content-Type'] = 'application/json';
+
+    const request = { method, headers, body: json ? JSON.stringify(json) : formData, ...fetchOptions };
+    const { response, body } = await fetchJson(buildUrl(path), request);
+    if (response.ok) return body;
+
+    throw new ApiError({
+      code: body?.error?.code ?? 'unreachable',
+      message: body?.error?.message,
+      status: response.status,
+      retryAfterSeconds: Number(response.headers.get('Retry-After')) || null,
+    });
+  }
+
+  /** Sends the stored token only while a user is signed in: otherwise it belongs to a pending deletion. */
+  async function sendRequest(method, path, options) {
+    if (!sessionHandlers.isSignedIn()) return sendWithToken(null, method, path, options);
+
+    const token = await session.getToken();
+    try {
+      return await sendWithToken(token, method, path, options);
+    } catch (error) {
+      // A 401 for a token that has since been replaced says nothing about the current session.
+      if (error.status === 401 && token === (await session.getToken())) sessionHandlers.onUnauthorized();
+      throw error;
+    }
+  }
 
   return {
-    /** Sends a request with the session token, and resolves the JSON body or rejects with an ApiError. */
-    async sendRequest(method, path, { json, formData, signal } = {}) {
-      const token = await session.getToken();
-      const headers = {};
-      if (token) headers.Authorization = `Bearer ${token}`;
-      if (json) headers['Content-Type'] = 'application/json';
+    buildUrl,
+    sendRequest,
+    sendWithToken,
 
-      const request = { method, headers, body: json ? JSON.stringify(json) : formData, signal };
-      const { response, body } = await fetchJson(`${backendUrl.replace(/\/$/, '')}${path}`, request);
-      if (response.ok) return body;
-
-      // A 401 for a token that has since been replaced says nothing about the current session.
-      if (response.status === 401 && token && token === (await session.getToken())) {
-        for (const listener of unauthorizedListeners) await listener();
-      }
-      throw new ApiError({
-        code: body?.error?.code ?? 'unreachable',
-        message: body?.error?.message,
-        status: response.status,
-        retryAfterSeconds: Number(response.headers.get('Retry-After')) || null,
-      });
-    },
-
-    /** Awaits `listener` when the backend rejects the session token, before that request rejects. */
-    subscribeToUnauthorized(listener) {
-      unauthorizedListeners.add(listener);
-      return () => unauthorizedListeners.delete(listener);
+    /** @param {{isSignedIn: () => boolean, onUnauthorized: () => void}} handlers */
+    registerSessionHandlers(handlers) {
+      sessionHandlers = handlers;
     },
   };
 }

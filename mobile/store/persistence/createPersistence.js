@@ -1,4 +1,5 @@
 /** Loads and saves the persisted fields of every slice, and deletes the photos that no field refers to. */
+import { createTaskQueue } from '@doughkeep/core/tasks';
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 import { SLICES } from '../slices';
@@ -20,8 +21,8 @@ function listPhotoNames(fields) {
 export function createPersistence({ set, get, services }) {
   const fieldStorage = createFieldStorage(services.storage, FIELD_SCHEMAS);
   const trackedPhotoNames = new Set();
+  const enqueueTask = createTaskQueue();
   let hydration = null;
-  let lastSave = Promise.resolve();
   let savedFields = null;
 
   function trackPhotos(photoNames) {
@@ -88,8 +89,7 @@ export function createPersistence({ set, get, services }) {
     /** Saves the current state after any save in progress, and resolves whether it succeeded. */
     saveState() {
       trackPhotos(listPhotoNames(get()));
-      lastSave = lastSave.then(writeState);
-      return lastSave;
+      return enqueueTask(writeState);
     },
   };
 }

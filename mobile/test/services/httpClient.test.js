@@ -2,7 +2,10 @@ import { createHttpClient } from '@/services/api/createHttpClient';
 
 function createClient({ token = null } = {}) {
   const session = { getToken: jest.fn(async () => token) };
-  return { session, ...createHttpClient({ backendUrl: 'https://backend.example/', session }) };
+  const onUnauthorized = jest.fn();
+  const client = createHttpClient({ backendUrl: 'https://backend.example/', session });
+  client.registerSessionHandlers({ isSignedIn: () => true, onUnauthorized });
+  return { ...client, session, onUnauthorized };
 }
 
 function mockResponse(status, text, headers = {}) {
@@ -53,25 +56,21 @@ test('sendRequest rejects with code timeout after 30 seconds', async () => {
   expect(await outcome).toMatchObject({ code: 'timeout' });
 });
 
-test('a 401 for the current token notifies the unauthorized listeners', async () => {
-  mockResponse(401, '{"error":{"code":"invalid_session"}}');
-  const client = createClient({ token: 'token-1' });
-  const listener = jest.fn();
-  client.subscribeToUnauthorized(listener);
+test.each(['token-1', null])('a 401 for the stored token %p calls onUnauthorized', async (token) => {
+  mockResponse(401, '{"error":{"code":"unauthorized"}}');
+  const client = createClient({ token });
 
   await client.sendRequest('GET', '/groups').catch(() => {});
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(client.onUnauthorized).toHaveBeenCalledTimes(1);
 });
 
-test('a 401 for a replaced token notifies no listener', async () => {
-  mockResponse(401, '{"error":{"code":"invalid_session"}}');
+test('a 401 for a replaced token does not call onUnauthorized', async () => {
+  mockResponse(401, '{"error":{"code":"unauthorized"}}');
   const client = createClient({ token: 'token-2' });
   client.session.getToken.mockResolvedValueOnce('token-1');
-  const listener = jest.fn();
-  client.subscribeToUnauthorized(listener);
 
   await client.sendRequest('GET', '/groups').catch(() => {});
 
-  expect(listener).not.toHaveBeenCalled();
+  expect(client.onUnauthorized).not.toHaveBeenCalled();
 });
