@@ -1,3 +1,17 @@
+import { useEffect } from 'react';
+import { useAppStore } from '@/context/StoreContext';
+import { navigationRef } from '../navigationRef';
+
+/** Opens sign-in above the current screen when the backend rejects the session. */
 export function SessionExpiryRedirect() {
+  const needsSignInPrompt = useAppStore((state) => state.needsSignInPrompt);
+  const markSignInPrompted = useAppStore((state) => state.markSignInPrompted);
+
+  useEffect(() => {
+    if (!needsSignInPrompt) return;
+    navigationRef.navigate('SignIn');
+    markSignInPrompted();
+  }, [markSignInPrompted, needsSignInPrompt]);
+
   return null;
 }

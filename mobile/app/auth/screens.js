@@ -1,1 +1,7 @@
-export const AUTH_SCREENS = [];
+import { SignInCodeScreen } from './SignInCodeScreen';
+import { SignInScreen } from './SignInScreen';
+
+export const AUTH_SCREENS = [
+  { name: 'SignIn', component: SignInScreen },
+  { name: 'SignInCode', component: SignInCodeScreen },
+];

@@ -1,0 +1,17 @@
+import { formatInstant } from '@doughkeep/core/locks';
+import { describeAccountFailure } from '@/constants/accountFailures';
+import { useAppStore } from '@/context/StoreContext';
+import { selectHasBackupConflict, selectIsAutomaticBackupAllowed } from '@/store/account/backupSchedule';
+
+export function useBackupStatus() {
+  const status = useAppStore((state) => state.backupStatus);
+  const now = useAppStore((state) => state.now);
+
+  return {
+    lastBackupText: status.backed_up_at && formatInstant(status.backed_up_at, now),
+    failureMessage: status.failure && describeAccountFailure(status.failure),
+    hasConflict: useAppStore(selectHasBackupConflict),
+    isAutomatic: status.is_automatic,
+    isAutomaticAllowed: useAppStore(selectIsAutomaticBackupAllowed),
+  };
+}
