@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { joinCharacters } from '../../readers/ocr/recognition/characters.js';
 import { decodeImage } from '../../readers/ocr/recognition/decodeImage.js';
 import { extractLines } from '../../readers/ocr/recognition/extractLines.js';
-import { flagSkippedGlyphs } from '../../readers/ocr/recognition/flagSkippedGlyphs.js';
+import { flagGlyphMismatches } from '../../readers/ocr/recognition/flagGlyphMismatches.js';
 import { resolveHomoglyphs } from '../../readers/ocr/recognition/resolveHomoglyphs.js';
 import { restoreSpaces } from '../../readers/ocr/recognition/restoreSpaces.js';
 import { loadGlyphTemplates } from '../../readers/ocr/symbols/glyphTemplates.js';
@@ -39,21 +39,31 @@ for (const [text, modelOutput] of [
   });
 }
 
-test('flagSkippedGlyphs lowers the confidence of the digits beside a skipped decimal point', async () => {
+test('flagGlyphMismatches lowers the confidence of the digits beside a skipped decimal point', async () => {
   const { characters, line } = await createMisreadLine('23.80', '23_80');
 
   assert.deepEqual(
-    flagSkippedGlyphs(characters, line).map(({ confidence }) => confidence),
+    flagGlyphMismatches(characters, line).map(({ confidence }) => confidence),
     [1, 0.5, 0.5, 1],
   );
 });
 
-test('flagSkippedGlyphs ignores a skipped bullet between words', async () => {
+test('flagGlyphMismatches ignores a skipped bullet between words', async () => {
   const { characters, line } = await createMisreadLine('23 • 80', '23_80');
 
   assert.deepEqual(
-    flagSkippedGlyphs(characters, line).map(({ confidence }) => confidence),
+    flagGlyphMismatches(characters, line).map(({ confidence }) => confidence),
     [1, 1, 1, 1],
+  );
+});
+
+test('flagGlyphMismatches lowers the confidence of a 1 that was read twice', async () => {
+  const { characters, line } = await createMisreadLine('15', '15');
+  const withRepeat = [{ ...characters[0] }, ...characters];
+
+  assert.deepEqual(
+    flagGlyphMismatches(withRepeat, line).map(({ confidence }) => confidence),
+    [0.5, 0.5, 1],
   );
 });
 

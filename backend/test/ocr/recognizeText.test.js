@@ -66,8 +66,14 @@ test('recognizeText adds no currency symbol to digits and letters that resemble 
   assert.deepEqual(await readTexts(await renderTextImage(lines)), lines);
 });
 
+test('recognizeText tells a repeated label from a similar one', async () => {
+  const lines = ['Reorder', 'Reordor', 'Reorder'];
+
+  assert.deepEqual(await readTexts(await renderTextImage(lines)), lines);
+});
+
 test('recognizeText restores umlauts', async () => {
-  const lines = ['Döner Haus', 'Bäckerei Müller'];
+  const lines = ['Döner Haus', 'Bäckerei Müller', 'Hans im Glück'];
 
   assert.deepEqual(await readTexts(await renderTextImage(lines)), lines);
 });

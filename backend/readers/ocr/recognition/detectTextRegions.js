@@ -6,7 +6,7 @@ import { findComponents } from './findComponents.js';
 
 // All lengths are in pixels of the model's input, whose sides must be multiples of MODEL_STRIDE.
 const MODEL_STRIDE = 32;
-const PHONE_WIDTH = 544;
+const PHONE_WIDTH = 480;
 const SMALL_TEXT_WIDTH = 1280;
 const SMALL_TEXT_CORE_HEIGHT = 6;
 const MIN_CORE_SIZE = 3;
@@ -15,7 +15,7 @@ const MIN_TEXT_PROBABILITY = 0.3;
 const TILE_HEIGHT = 512;
 const TILE_MARGIN = 32;
 
-const MAX_REPEATED_ROWS = 12;
+const MAX_REPEATED_ROWS = 6;
 const ROW_NOISE_LEVEL = 12;
 
 function roundUpToStride(length) {

@@ -18,6 +18,9 @@ const NOISE_FRACTION = 0.1;
 const MIN_FAINT_FRACTION = 0.2;
 const MAX_FAINT_FRACTION = 0.8;
 
+// Clips the noise at both ends of the range.
+const COVERAGE_GAIN = 255 / (1 - 2 * NOISE_FRACTION);
+
 // Multiples of the region's height.
 const MIN_WORD_GAP = 0.35;
 const MIN_RULE_LENGTH = 5;
@@ -71,9 +74,11 @@ function convertToCoverage(difference, core, contrast) {
     if (isFaintWord) columnContrasts.fill(peak, left, right);
   }
   const pixels = new Uint8ClampedArray(difference.pixels.length);
-  for (let index = 0; index < pixels.length; index += 1) {
-    const fraction = difference.pixels[index] / columnContrasts[index % difference.width];
-    pixels[index] = (255 * (fraction - NOISE_FRACTION)) / (1 - 2 * NOISE_FRACTION);
+  for (let rowStart = 0; rowStart < pixels.length; rowStart += difference.width) {
+    for (let x = 0; x < difference.width; x += 1) {
+      const fraction = difference.pixels[rowStart + x] / columnContrasts[x];
+      pixels[rowStart + x] = (fraction - NOISE_FRACTION) * COVERAGE_GAIN;
+    }
   }
   return { ...difference, pixels };
 }

@@ -6,7 +6,7 @@ import { findMaxIndex } from './statistics.js';
 
 const INPUT_HEIGHT = 48;
 const STEP_WIDTH = 8;
-const MARGIN_X = 8;
+const MARGIN_X = 4;
 const MARGIN_Y = 7;
 
 const BLANK = '';

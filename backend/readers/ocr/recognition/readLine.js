@@ -1,28 +1,44 @@
 import { restoreCurrencySymbols } from '../symbols/restoreCurrencySymbols.js';
 import { findReadings, isDigit, isDoubtful, joinCharacters } from './characters.js';
 import { findStruckGlyphs } from './findStruckGlyphs.js';
-import { flagSkippedGlyphs } from './flagSkippedGlyphs.js';
+import { flagGlyphMismatches } from './flagGlyphMismatches.js';
 import { readCharacters } from './readCharacters.js';
 import { resolveHomoglyphs } from './resolveHomoglyphs.js';
 import { restoreSpaces } from './restoreSpaces.js';
 import { restoreUmlauts } from './restoreUmlauts.js';
+import { calculateQuantile } from './statistics.js';
 
 // The model's time is proportional to its input's width, and it reads most lines correctly when narrowed.
-const NARROW_SCALE = 0.7;
+// NARROW_PITCH is the distance from glyph to glyph after narrowing, as a multiple of the line's height.
+const NARROW_PITCH = 0.43;
+const MIN_PITCH_GLYPH_COUNT = 4;
+const MIN_NARROW_SCALE = 0.45;
+const MAX_NARROW_SCALE = 0.8;
 const NORMAL_SCALE = 1.1;
 const WIDE_SCALE = 1.6;
 
-const MIN_NARROW_CONFIDENCE = 0.8;
+const MIN_LETTER_CONFIDENCE = 0.65;
+const MIN_DIGIT_CONFIDENCE = 0.8;
 const MIN_NARROW_HEIGHT_PIXELS = 15;
 
 // A single decimal suggests that two touching digits were read as one.
 const SINGLE_DECIMAL_PATTERN = /\d[.,]\d(?!\d)/;
 
+function calculateNarrowScale({ ink, glyphs }) {
+  if (glyphs.length < MIN_PITCH_GLYPH_COUNT) return MAX_NARROW_SCALE;
+  const centers = glyphs.map(({ left, right }) => (left + right) / 2);
+  const pitches = centers.slice(1).map((center, index) => (center - centers[index]) / ink.height);
+  const scale = NARROW_PITCH / calculateQuantile(pitches, 0.5);
+  return Math.min(MAX_NARROW_SCALE, Math.max(MIN_NARROW_SCALE, scale));
+}
+
 function isNarrowReadingReliable(characters, { glyphs }) {
-  const alphanumerics = characters.filter(({ text }) => /[\p{L}\d]/u.test(text));
-  if (alphanumerics.some(({ confidence }) => confidence < MIN_NARROW_CONFIDENCE)) return false;
-  if (!characters.some(isDigit)) return characters.length > 0;
+  const letters = characters.filter(({ text }) => /\p{L}/u.test(text));
+  if (letters.some(({ confidence }) => confidence < MIN_LETTER_CONFIDENCE)) return false;
+  const digits = characters.filter(isDigit);
+  if (digits.length === 0) return characters.length > 0;
   return (
+    digits.every(({ confidence }) => confidence >= MIN_DIGIT_CONFIDENCE) &&
     glyphs.every((glyph) => findReadings(characters, glyph).length > 0) &&
     !SINGLE_DECIMAL_PATTERN.test(joinCharacters(characters))
   );
@@ -35,7 +51,7 @@ function correctCharacters(modelCharacters, line, glyphTemplates) {
   characters = restoreCurrencySymbols(characters, line, glyphTemplates);
   characters = restoreSpaces(characters, line);
   characters = restoreUmlauts(characters, line);
-  return flagSkippedGlyphs(characters, line);
+  return flagGlyphMismatches(characters, line);
 }
 
 async function readAtScale(line, horizontalScale, resources) {
@@ -55,7 +71,7 @@ async function readAtScale(line, horizontalScale, resources) {
  */
 export async function readLine(line, resources) {
   if (line.ink.height >= MIN_NARROW_HEIGHT_PIXELS) {
-    const characters = await readAtScale(line, NARROW_SCALE, resources);
+    const characters = await readAtScale(line, calculateNarrowScale(line), resources);
     if (isNarrowReadingReliable(characters, line)) return characters;
   }
   const characters = await readAtScale(line, NORMAL_SCALE, resources);

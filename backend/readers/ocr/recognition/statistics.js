@@ -5,8 +5,12 @@ export function calculateQuantile(values, fraction) {
 
 export function findMaxIndex(values) {
   let maxIndex = 0;
-  for (let index = 1; index < values.length; index += 1) {
-    if (values[index] > values[maxIndex]) maxIndex = index;
+  let maxValue = -Infinity;
+  for (let index = 0; index < values.length; index += 1) {
+    if (values[index] > maxValue) {
+      maxIndex = index;
+      maxValue = values[index];
+    }
   }
   return maxIndex;
 }

@@ -1,5 +1,5 @@
 import { cropBitmap } from '../recognition/bitmap.js';
-import { isCurrencySymbol } from '../recognition/characters.js';
+import { findMaxIndex } from '../recognition/statistics.js';
 import { compareShapes, describeShape } from './describeShape.js';
 
 // A blurred symbol is less similar to its templates, and makes up for that with its margin.
@@ -18,8 +18,10 @@ function listSymbolWidths({ width, height }) {
   return width <= MAX_SYMBOL_ASPECT_RATIO * height ? [...leadingWidths, width] : leadingWidths;
 }
 
-function compareBySimilarity(first, second) {
-  return second.similarity - first.similarity;
+function findNearestTemplate(shape, templates) {
+  const similarities = templates.map((template) => compareShapes(shape, template.shape));
+  const index = findMaxIndex(similarities);
+  return { text: templates[index].text, similarity: similarities[index] };
 }
 
 /** `margin` is the lead of the most similar symbol over the most similar other character. */
@@ -27,11 +29,8 @@ function findNearestSymbol(glyphInk, width, templates) {
   const shape = describeShape(
     cropBitmap(glyphInk, { left: 0, top: 0, right: width, bottom: glyphInk.height }),
   );
-  const matches = templates
-    .map((template) => ({ text: template.text, similarity: compareShapes(shape, template.shape) }))
-    .sort(compareBySimilarity);
-  const symbol = matches.find(isCurrencySymbol);
-  const other = matches.find((match) => !isCurrencySymbol(match));
+  const symbol = findNearestTemplate(shape, templates.symbols);
+  const other = findNearestTemplate(shape, templates.others);
   return { ...symbol, width, margin: symbol.similarity - other.similarity };
 }
 
@@ -43,7 +42,7 @@ function findNearestSymbol(glyphInk, width, templates) {
 export function matchCurrencySymbol(glyphInk, templates) {
   const [{ text, width, similarity, margin }] = listSymbolWidths(glyphInk)
     .map((symbolWidth) => findNearestSymbol(glyphInk, symbolWidth, templates))
-    .sort(compareBySimilarity);
+    .sort((first, second) => second.similarity - first.similarity);
   if (margin <= 0 || similarity + margin < MIN_SIMILARITY_PLUS_MARGIN) return null;
   return { text, width, isClear: margin >= MIN_CLEAR_MARGIN };
 }
