@@ -33,7 +33,7 @@ export function BlockSetup() {
       <IntroductionCard
         background="brand"
         illustration={locked}
-        title="Take delivery off the menu"
+        title={'Take it off\nthe menu'}
         message="Apps and websites stay shut, even with Doughkeep closed."
       />
       <Heading>For how long?</Heading>

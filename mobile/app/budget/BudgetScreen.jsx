@@ -69,7 +69,7 @@ export function BudgetScreen({ navigation }) {
         keyExtractor={(week) => week.startDate}
         renderItem={({ item: week }) => <PastWeekRow week={week} />}
         ListHeaderComponent={listHeader}
-        ListHeaderComponentStyle={!currentWeek && styles.grow}
+        ListHeaderComponentStyle={styles.grow}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
       />

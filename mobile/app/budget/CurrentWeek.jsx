@@ -1,4 +1,6 @@
 import { BUDGET_WARNING_PERCENT } from '@doughkeep/core/budget';
+import coin from '@iconify-icons/fluent-emoji-flat/coin';
+import cooking from '@iconify-icons/fluent-emoji-flat/cooking';
 import greenSalad from '@iconify-icons/fluent-emoji-flat/green-salad';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
@@ -7,7 +9,7 @@ import { AppText, Heading } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { RowCard } from '@/components/RowCard';
+import { StateMessage } from '@/components/StateMessage';
 import { getTint } from '@/constants/theme';
 import { useAppStore } from '@/context/StoreContext';
 import { useUndoableOrder } from '@/hooks/useCheckIns';
@@ -59,11 +61,13 @@ export function CurrentWeek({ week }) {
         />
       ))}
       {week.orders.length === 0 && (
-        <RowCard
+        <StateMessage
+          source={greenSalad}
+          leftSource={cooking}
+          rightSource={coin}
           background="tintGreen"
-          illustration={greenSalad}
           title="No orders yet"
-          subtitle="Any you log or import this week show up here."
+          message="Any you log or import this week count toward your budget."
         />
       )}
 

@@ -17,7 +17,7 @@ import { useMoney } from '@/hooks/useMoney';
 
 const STATUS_STYLES = {
   within: { background: 'accent', barColor: 'primary', illustration: checkMarkButton, label: 'On track' },
-  warning: { background: 'tintOrange', barColor: 'text', illustration: warning, label: 'Nearly spent' },
+  warning: { background: 'tintOrange', barColor: 'warning', illustration: warning, label: 'Nearly spent' },
   over: { background: 'tintRed', barColor: 'danger', illustration: moneyWithWings, label: 'Over budget' },
 };
 

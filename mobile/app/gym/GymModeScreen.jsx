@@ -49,7 +49,7 @@ function LeadCard() {
     <IntroductionCard
       background="accent"
       illustration={flexedBiceps}
-      title="Train, then eat at home"
+      title={'Train, then\neat at home'}
       message={DESCRIPTION}
     />
   );

@@ -1,10 +1,10 @@
 import { formatCount } from '@doughkeep/core/text';
 import { useState } from 'react';
-import { AmountField } from '@/components/AmountField';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { FooterCaption } from '@/components/FooterCaption';
+import { OrderTotalField } from '@/components/OrderTotalField';
 import { showToast } from '@/components/ToastHost';
 import { useAdmittedOrderForm } from '@/hooks/useAdmittedOrderForm';
 import { useBlock } from '@/hooks/useBlock';
@@ -31,15 +31,7 @@ function AdmitOrderSheet({ lockName, onClose }) {
   return (
     <BottomSheet title={`End your ${lockName}?`} footer={footer} onClose={onClose}>
       <AppText color="textMuted">{`This logs an order, opens the delivery apps and resets ${streakText} to zero.`}</AppText>
-      <AmountField
-        control={control}
-        name="total"
-        label={isUsualTotal ? 'Order total · your usual, tap to change' : 'Order total'}
-        aria-label="Order total"
-        currency={currency}
-        isLarge
-        selectTextOnFocus
-      />
+      <OrderTotalField control={control} currency={currency} isUsualTotal={isUsualTotal} />
     </BottomSheet>
   );
 }
