@@ -19,7 +19,7 @@ function ResendCard({ delaySeconds, onResend }) {
       background="background"
       leading={<ListIcon name="mail-unread-outline" background="tintBlue" />}
       title="Nothing yet?"
-      subtitle={`Try your spam folder. A code works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
+      subtitle={`Check spam. Codes last ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
     >
       <Button
         label={delaySeconds > 0 ? `Send a new code in ${delaySeconds}s` : 'Send a new code'}

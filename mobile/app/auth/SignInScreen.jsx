@@ -55,7 +55,7 @@ export function SignInScreen({ navigation }) {
       message={
         isSessionExpired
           ? 'You were signed out. Everything on this phone is still here.'
-          : `New or returning, there’s no password. We’ll send you a ${EMAIL_CODE_LENGTH}-digit code.`
+          : `No password needed. We’ll send you a ${EMAIL_CODE_LENGTH}-digit code.`
       }
       help={help}
       footer={<Button label={isSubmitting ? 'Sending…' : 'Send my code'} onPress={submitEmail} />}

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { Column } from '@/components/Layout';
+import { IllustrationDisc } from '@/components/Illustration';
+import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { StateMessage } from '@/components/StateMessage';
 import { showToast } from '@/components/ToastHost';
 import { useAppStore } from '@/context/StoreContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -52,12 +52,13 @@ function ConflictChoice({ remoteBackup, onKeepDevice, onBack }) {
   );
 
   return (
-    <Screen header={<ScreenHeader title="Backup" onBack={onBack} />} footer={footer}>
-      <StateMessage
-        source={balanceScale}
-        title="Which one stays?"
-        message="You have a backup from another phone or an earlier sign-in, and we can’t merge the two."
-      />
+    <Screen header={<ScreenHeader title="Which one stays?" onBack={onBack} />} footer={footer}>
+      <Row>
+        <IllustrationDisc source={balanceScale} size={64} background="tintOrange" />
+        <AppText color="textMuted">
+          You have a backup from another phone or an earlier sign-in. We can’t merge the two.
+        </AppText>
+      </Row>
       <Column role="radiogroup">
         <BackupDataCard remoteBackup={remoteBackup} {...buildOptionProps('backup')} />
         <DeviceDataCard {...buildOptionProps('device')} />

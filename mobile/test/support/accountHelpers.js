@@ -12,6 +12,11 @@ export async function signIn({ store }, email = EMAIL) {
   await flushPromises();
 }
 
+export async function switchToOtherAccount(app) {
+  await app.store.getState().signOut();
+  await signIn(app, OTHER_EMAIL);
+}
+
 export async function launchSignedInStore({ email, ...launchOptions } = { scenario: 'streak' }) {
   const app = await launchStore(launchOptions);
   await signIn(app, email);

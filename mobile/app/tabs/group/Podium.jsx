@@ -25,7 +25,7 @@ const MAX_AMOUNT_LENGTH = 10;
 
 function PodiumStep({ rank, background }) {
   return (
-    <Card background={background} style={[styles.step, { height: STEP_HEIGHTS_BY_RANK[rank] }]}>
+    <Card aria-hidden background={background} style={[styles.step, { height: STEP_HEIGHTS_BY_RANK[rank] }]}>
       <AppText variant="title" align="center" allowFontScaling={false}>
         {rank}
       </AppText>
@@ -61,7 +61,7 @@ function MemberColumn({ member, currency }) {
 function VacantColumn({ rank, onInvite }) {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label="Invite a friend" style={styles.column} onPress={onInvite}>
+    <Touchable style={styles.column} onPress={onInvite}>
       <View style={[styles.vacantAvatar, { borderColor: colors.text }]}>
         <Icon name="add" size={24} />
       </View>

@@ -6,8 +6,7 @@ import {
   failNextRequest,
   findBackendUser,
   launchSignedInStore,
-  OTHER_EMAIL,
-  signIn,
+  switchToOtherAccount,
 } from '../../support/accountHelpers';
 import { flushPromises, restartStore } from '../../support/launchStore';
 
@@ -193,8 +192,7 @@ describe('change of account', () => {
     app.services.photos.readPhotoAsBase64 = jest.fn(async () => 'AAAA');
     const { deliverResponse } = deferNextResponse(app.services.photos.readPhotoAsBase64);
     const backup = app.store.getState().backUpData();
-    await app.store.getState().signOut();
-    await signIn(app, OTHER_EMAIL);
+    await switchToOtherAccount(app);
 
     deliverResponse();
     await backup;
@@ -207,8 +205,7 @@ describe('change of account', () => {
     const { deliverResponse } = deferNextResponse(app.services.accountApi.uploadBackup);
     const backup = app.store.getState().backUpData();
     await flushPromises();
-    await app.store.getState().signOut();
-    await signIn(app, OTHER_EMAIL);
+    await switchToOtherAccount(app);
 
     deliverResponse();
     await backup;

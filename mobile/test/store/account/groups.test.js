@@ -9,6 +9,7 @@ import {
   OTHER_EMAIL,
   setOnline,
   signIn,
+  switchToOtherAccount,
 } from '../../support/accountHelpers';
 import { flushPromises, restartStore } from '../../support/launchStore';
 
@@ -122,8 +123,7 @@ test('a leaderboard that arrives after a change of account is ignored', async ()
   const { deliverResponse } = deferNextResponse(app.services.accountApi.fetchGroup);
   const refresh = app.store.getState().refreshGroups();
   await flushPromises();
-  await app.store.getState().signOut();
-  await signIn(app, OTHER_EMAIL);
+  await switchToOtherAccount(app);
 
   deliverResponse();
   await refresh;

@@ -7,6 +7,7 @@ import {
   OTHER_EMAIL,
   revokeSessions,
   signIn,
+  switchToOtherAccount,
 } from '../../support/accountHelpers';
 import { createFakeServices } from '../../support/createFakeServices';
 import { flushPromises, launchStore, restartStore } from '../../support/launchStore';
@@ -117,8 +118,7 @@ test('signOut leaves a block in force', async () => {
 
 test('automatic backup does not continue for the next account', async () => {
   const app = await launchWithGroupAndBackup();
-  await app.store.getState().signOut();
-  await signIn(app, OTHER_EMAIL);
+  await switchToOtherAccount(app);
 
   await advanceClock(app, { days: 2 });
 
