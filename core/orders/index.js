@@ -1,1 +1,2 @@
 export * from './orderSchema.js';
+export * from './sortNewestFirst.js';

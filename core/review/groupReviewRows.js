@@ -1,17 +1,10 @@
 import { groupByKey } from '../collections/index.js';
 import { getMonth } from '../dates/index.js';
 import { sumAmounts } from '../money/index.js';
+import { sortNewestFirst } from '../orders/index.js';
 import { getRowFlag } from './draftEdits.js';
 
 const LEFT_OUT_EXCLUSIONS = ['duplicate', 'already_saved', 'cancelled'];
-
-/** Sorts `{order}` rows by date and time, with undated rows last. */
-export function sortNewestFirst(rows) {
-  return rows
-    .map((row) => ({ row, sortKey: `${row.order.date ?? ''} ${row.order.time ?? ''}` }))
-    .sort((first, second) => Number(first.sortKey < second.sortKey) - Number(first.sortKey > second.sortKey))
-    .map(({ row }) => row);
-}
 
 function moveToFront(rows, isImportant) {
   return [...rows.filter(isImportant), ...rows.filter((row) => !isImportant(row))];
@@ -24,7 +17,7 @@ function moveToFront(rows, isImportant) {
  * `acceptableRows` are the flagged rows that can be accepted together, without any input.
  */
 export function groupReviewRows(rows) {
-  const sortedRows = sortNewestFirst(rows);
+  const sortedRows = sortNewestFirst(rows, (row) => row.order);
   const isLeftOut = (row) => LEFT_OUT_EXCLUSIONS.includes(row.exclusion);
   const rowsByMonth = groupByKey(
     sortedRows.filter((row) => getRowFlag(row) === null),

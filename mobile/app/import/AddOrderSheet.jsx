@@ -1,5 +1,5 @@
+import { OrderSheet } from '@/app/orders/OrderSheet';
 import { useAppStore } from '@/context/StoreContext';
-import { OrderSheet } from '../orders/OrderSheet';
 
 /** Adds a manual order to the import in progress, then calls `onClose` and `onAdded`. */
 export function AddOrderSheet({ onAdded, onClose }) {

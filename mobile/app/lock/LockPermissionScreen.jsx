@@ -8,13 +8,13 @@ import { useEffect, useState } from 'react';
 import { Button } from '@/components/Button';
 import { FactList } from '@/components/FactList';
 import { EqualRow } from '@/components/Layout';
+import { NumberedSteps } from '@/components/NumberedSteps';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateMessage } from '@/components/StateMessage';
 import { useServices } from '@/context/ServicesContext';
 import { useAppStore } from '@/context/StoreContext';
 import { useBlockerStatus } from '@/hooks/useLock';
-import { NumberedSteps } from '../import/NumberedSteps';
 import { PERMISSION_TEXT } from './permissionText';
 
 /** Explains and requests the blocking permission. Once granted, it asks for the apps if none are chosen. */

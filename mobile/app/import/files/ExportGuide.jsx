@@ -8,9 +8,9 @@ import { Card } from '@/components/Card';
 import { IllustrationDisc } from '@/components/Illustration';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { NumberedSteps } from '@/components/NumberedSteps';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useServices } from '@/context/ServicesContext';
-import { NumberedSteps } from '../NumberedSteps';
 import { EXPORT_GUIDES } from './exportGuides';
 
 const GUIDE_OPTIONS = EXPORT_GUIDES.map(({ label }, guideIndex) => ({ label, value: guideIndex }));

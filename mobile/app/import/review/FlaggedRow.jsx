@@ -1,12 +1,12 @@
 import { formatDate } from '@doughkeep/core/dates';
 import { StyleSheet } from 'react-native';
+import { OrderCard } from '@/app/orders/OrderCard';
+import { describeOrder } from '@/app/orders/orderText';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { useMoney } from '@/hooks/useMoney';
-import { OrderCard } from '../../orders/OrderCard';
-import { describeOrder } from '../../orders/orderText';
 import { useFlagText } from './useFlagText';
 
 /** An order that needs the user's attention, with the ways to settle it. */

@@ -1,9 +1,9 @@
 import { formatDate } from '@doughkeep/core/dates';
 import { StyleSheet, View } from 'react-native';
+import { getOrderTitle, joinDetails } from '@/app/orders/orderText';
 import { ListIcon } from '@/components/ListSection';
 import { RowCard } from '@/components/RowCard';
 import { useMoney } from '@/hooks/useMoney';
-import { getOrderTitle, joinDetails } from '../../orders/orderText';
 import { LinkButton } from './LinkButton';
 import { useFlagText } from './useFlagText';
 

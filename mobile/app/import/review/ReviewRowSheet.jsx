@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { OrderSheet } from '@/app/orders/OrderSheet';
 import { ListItem } from '@/components/ListSection';
 import { Notice } from '@/components/Notice';
 import { useScreenshotUri } from '@/hooks/useScreenshotUri';
-import { OrderSheet } from '../../orders/OrderSheet';
 import { ScreenshotSheet } from './ScreenshotSheet';
 import { useFlagText } from './useFlagText';
 

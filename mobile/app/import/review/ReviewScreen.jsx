@@ -1,6 +1,7 @@
 import { getRowFlag } from '@doughkeep/core/review';
 import forkAndKnifeWithPlate from '@iconify-icons/fluent-emoji-flat/fork-and-knife-with-plate';
 import { useState } from 'react';
+import { DateSheet } from '@/app/orders/DateSheet';
 import { Column } from '@/components/Layout';
 import { ListItem, ListSection } from '@/components/ListSection';
 import { Notice } from '@/components/Notice';
@@ -11,7 +12,6 @@ import { showToast } from '@/components/ToastHost';
 import { useImportProgress } from '@/hooks/useImportProgress';
 import { useMoney } from '@/hooks/useMoney';
 import { useReview } from '@/hooks/useReview';
-import { DateSheet } from '../../orders/DateSheet';
 import { AddOrderSheet } from '../AddOrderSheet';
 import { DiscardImportButton } from '../DiscardImportButton';
 import { DOORDASH_WARNING } from '../files/exportGuides';

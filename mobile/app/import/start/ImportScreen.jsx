@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { ListItem, ListSection } from '@/components/ListSection';
+import { NumberedSteps } from '@/components/NumberedSteps';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { showToast } from '@/components/ToastHost';
 import { useAppStore } from '@/context/StoreContext';
 import { MAX_SCREENSHOT_COUNT, usePickScreenshots } from '@/hooks/usePickScreenshots';
 import { AddOrderSheet } from '../AddOrderSheet';
-import { NumberedSteps } from '../NumberedSteps';
 import { PendingImportCard } from '../PendingImportCard';
 import { AiOffCard } from './AiOffCard';
 import { CaptureGuide } from './CaptureGuide';
