@@ -23,12 +23,7 @@ async function findSeriousViolations(page) {
     resultTypes: ['violations'],
     rules: { 'scrollable-region-focusable': { enabled: false } },
   };
-  // A sheet that another sheet covers loses its dialog role and is out of reach.
-  const context = { exclude: '[aria-modal]:not([role=dialog])' };
-  const { violations } = await page.evaluate(
-    (runArguments) => globalThis.axe.run(...runArguments),
-    [context, options],
-  );
+  const { violations } = await page.evaluate((runOptions) => globalThis.axe.run(runOptions), options);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));

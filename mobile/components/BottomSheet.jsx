@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { AppText, Heading } from './AppText';
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { EqualRow, Row } from './Layout';
-import { ToastHost } from './ToastHost';
+import { SheetModal } from './SheetModal';
 import { useSheetMotion } from './useSheetMotion';
 
 function DiscardPrompt({ onKeep, onDiscard }) {
@@ -29,7 +30,7 @@ function DiscardPrompt({ onKeep, onDiscard }) {
 /**
  * A modal sheet, open for as long as it is mounted. The backdrop, the close button, a downward drag
  * and Android's back button call `onClose`, after a question if the sheet `hasUnsavedChanges`.
- * iOS presents one Modal per parent, so a sheet opened from a sheet must be rendered inside it.
+ * A sheet opened from a sheet must be rendered inside it.
  */
 export function BottomSheet({ title, footer, hasUnsavedChanges, isScrollable = true, onClose, children }) {
   const { colors } = useTheme();
@@ -45,62 +46,49 @@ export function BottomSheet({ title, footer, hasUnsavedChanges, isScrollable = t
   const colorStyle = { backgroundColor: colors.background, borderColor: colors.border };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={requestClose}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <Animated.View
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
+    <SheetModal label={title} onRequestClose={requestClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]} />
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={{ flexGrow: 1, minHeight: insets.top + SPACING.gap }}
+          onPress={requestClose}
         />
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            style={{ flexGrow: 1, minHeight: insets.top + SPACING.gap }}
-            onPress={requestClose}
-          />
-          <Animated.View
-            onAccessibilityEscape={requestClose}
-            style={[
-              styles.sheet,
-              !isScrollable && styles.fullHeight,
-              colorStyle,
-              { paddingBottom: insets.bottom },
-              sheetStyle,
-            ]}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.header}>
-                <View style={[styles.handle, { backgroundColor: colors.track }]} />
-                <Row justify="space-between">
-                  <Heading variant="title">{title}</Heading>
-                  <IconButton icon="close" label="Close" onPress={requestClose} />
-                </Row>
-              </View>
-            </GestureDetector>
-            {isScrollable ? (
-              <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.content, styles.fill]}>{children}</View>
-            )}
-            <View style={styles.footer}>
-              {isConfirmingDiscard ? (
-                <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
-              ) : (
-                footer
-              )}
+        <Animated.View
+          onAccessibilityEscape={requestClose}
+          style={[
+            styles.sheet,
+            !isScrollable && styles.fullHeight,
+            colorStyle,
+            { paddingBottom: insets.bottom },
+            sheetStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={[styles.handle, { backgroundColor: colors.track }]} />
+              <Row justify="space-between">
+                <Heading variant="title">{title}</Heading>
+                <IconButton icon="close" label="Close" onPress={requestClose} />
+              </Row>
             </View>
-          </Animated.View>
-        </KeyboardAvoidingView>
-        <ToastHost />
-      </GestureHandlerRootView>
-    </Modal>
+          </GestureDetector>
+          {isScrollable ? (
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          )}
+          <View style={styles.footer}>
+            {isConfirmingDiscard ? (
+              <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+            ) : (
+              footer
+            )}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </SheetModal>
   );
 }
 

@@ -1,8 +1,7 @@
 import { Children } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACING } from '@/constants/theme';
-
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.5;
+import { useHasLargeText } from './useHasLargeText';
 
 /** Lays its children out from top to bottom. */
 export function Column({ gap = SPACING.gap, align, justify, flex, style, ...viewProps }) {
@@ -17,8 +16,8 @@ export function Row({ align = 'center', wrap = false, style, ...columnProps }) {
 
 /** Gives its children equal widths, and stacks them instead when large text would not fit side by side. */
 export function EqualRow({ children, ...rowProps }) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE) return <Column {...rowProps}>{children}</Column>;
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) return <Column {...rowProps}>{children}</Column>;
 
   return (
     <Row align="stretch" {...rowProps}>

@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { StatusBar } from 'expo-status-bar';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { ThemeProvider, useTheme } from '@/context/ThemeContext';
 import { ADD_BUTTON_SIZE } from './AddButton';
+import { FormScrollView } from './FormScrollView';
+import { useHasLargeText } from './useHasLargeText';
 
 /** The page padding and gap, also for the `contentContainerStyle` of a screen's own list. */
 export const SCREEN_CONTENT_STYLE = {
@@ -33,6 +35,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInsideTabs ? 0 : insets.bottom;
+  // With large text, a fixed footer would leave the content too little room.
+  const isFooterScrolling = useHasLargeText() && isScrollable;
 
   return (
     <View
@@ -46,17 +50,17 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             contentContainerStyle={[SCREEN_CONTENT_STYLE, overlay && styles.overlayClearance]}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
             {children}
-          </ScrollView>
+            {isFooterScrolling && <View style={styles.scrollingFooter}>{footer}</View>}
+          </FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && !isFooterScrolling && <View style={styles.footer}>{footer}</View>}
         {overlay}
       </KeyboardAvoidingView>
     </View>
@@ -75,5 +79,6 @@ export function BrandScreen({ background = 'brand', ...screenProps }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlayClearance: { paddingBottom: ADD_BUTTON_SIZE + 2 * SPACING.page },
+  scrollingFooter: { gap: 8, marginTop: 'auto' },
   footer: { gap: 8, paddingHorizontal: SPACING.page, paddingVertical: SPACING.gap },
 });

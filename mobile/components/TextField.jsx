@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, TextInput } from 'react-native';
 import { FONTS, RADII } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { AppText } from './AppText';
+import { useSetFocusedField } from './FormScrollView';
 import { Row } from './Layout';
 
 const MAX_FONT_SCALE = 1.5;
@@ -25,19 +26,28 @@ export function TextField({
     fieldState: { error },
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  const setFocusedField = useSetFocusedField();
+  const boxRef = useRef(null);
   const inputRef = useRef(null);
   useImperativeHandle(fieldRef, () => inputRef.current);
 
   const focusColor = isFocused ? colors.primary : colors[background];
   const valueStyle = isLarge ? styles.largeValue : styles.value;
 
+  function handleFocus() {
+    setIsFocused(true);
+    setFocusedField(boxRef.current);
+  }
+
   function handleBlur() {
     setIsFocused(false);
+    setFocusedField(null);
     onBlur();
   }
 
   return (
     <Pressable
+      ref={boxRef}
       accessible={false}
       tabIndex={-1}
       style={[
@@ -65,7 +75,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           style={[styles.input, valueStyle, { color: colors.text }]}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           {...inputProps}
         />

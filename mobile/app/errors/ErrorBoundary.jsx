@@ -22,7 +22,7 @@ export class ErrorBoundary extends Component {
           source={cooking}
           leftSource={fire}
           rightSource={fireExtinguisher}
-          title="We burnt that one"
+          title="We burned that one"
           message="Something went wrong on this screen. Everything you’ve saved is still here."
         >
           <Button label="Back to the app" onPress={() => this.setState({ hasError: false })} />

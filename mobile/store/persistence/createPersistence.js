@@ -8,7 +8,7 @@ import { NewerVersionError } from './migrations';
 
 const FIELD_SCHEMAS = Object.assign({}, ...SLICES.map((slice) => slice.schemas));
 
-export const persistedFieldsSchema = z.object(FIELD_SCHEMAS);
+const persistedFieldsSchema = z.object(FIELD_SCHEMAS);
 
 export function selectPersistedFields(state) {
   return Object.fromEntries(Object.keys(FIELD_SCHEMAS).map((field) => [field, state[field]]));

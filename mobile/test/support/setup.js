@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -8,3 +9,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// Outside App, an icon would otherwise load its font and re-render after the test has ended.
+beforeAll(() => Ionicons.loadFont());
