@@ -1,4 +1,5 @@
 export * from './calendar.js';
 export * from './formatDate.js';
+export * from './formatInstant.js';
 export * from './months.js';
 export * from './schemas.js';

@@ -1,4 +1,4 @@
-import { formatInstant } from '@doughkeep/core/locks';
+import { formatInstant } from '@doughkeep/core/dates';
 import { describeAccountFailure } from '@/constants/accountFailures';
 import { useAppStore } from '@/context/StoreContext';
 import { selectHasBackupConflict, selectIsAutomaticBackupAllowed } from '@/store/account/backupSchedule';

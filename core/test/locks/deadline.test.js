@@ -1,12 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  buildBlock,
-  buildLockMessage,
-  findLockDeadline,
-  formatInstant,
-  INITIAL_GYM_MODE,
-} from '../../locks/index.js';
+import { buildBlock, buildLockMessage, findLockDeadline, INITIAL_GYM_MODE } from '../../locks/index.js';
 import { NOW } from './fixtures.js';
 
 const BLOCK = buildBlock(30, NOW);
@@ -21,18 +15,6 @@ for (const [title, block, lockUntil, expectedDeadline] of [
     const gymMode = { ...INITIAL_GYM_MODE, lock_until: lockUntil };
 
     assert.equal(findLockDeadline({ block, gymMode }, NOW), expectedDeadline);
-  });
-}
-
-for (const [instant, expectedText] of [
-  ['2027-01-07T23:10:00.000Z', 'yesterday at 6:10 pm'],
-  ['2027-01-09T02:00:00.000Z', 'today at 9:00 pm'],
-  ['2027-01-09T06:00:00.000Z', 'tomorrow at 1:00 am'],
-  ['2027-02-08T00:30:00.000Z', 'February 7 at 7:30 pm'],
-  ['2028-01-09T00:30:00.000Z', 'January 8, 2028 at 7:30 pm'],
-]) {
-  test(`formatInstant returns "${expectedText}" for ${instant} in New York`, () => {
-    assert.equal(formatInstant(instant, NOW), expectedText);
   });
 }
 

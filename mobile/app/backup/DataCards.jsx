@@ -1,4 +1,4 @@
-import { formatInstant } from '@doughkeep/core/locks';
+import { formatInstant } from '@doughkeep/core/dates';
 import mobilePhone from '@iconify-icons/fluent-emoji-flat/mobile-phone';
 import parcel from '@iconify-icons/fluent-emoji-flat/package';
 import { RowCard } from '@/components/RowCard';

@@ -1,8 +1,14 @@
-import { countBlockDays, formatInstant, formatInstantDay } from '@doughkeep/core/locks';
+import { formatInstant, formatInstantDay } from '@doughkeep/core/dates';
+import { countBlockDays } from '@doughkeep/core/locks';
 import { formatCount, pluralizeNoun } from '@doughkeep/core/text';
 import hourglassNotDone from '@iconify-icons/fluent-emoji-flat/hourglass-not-done';
 import locked from '@iconify-icons/fluent-emoji-flat/locked';
 import { useNavigation } from '@react-navigation/native';
+import { AdmitOrderButton } from '@/app/lock/AdmitOrderButton';
+import { CountdownCard } from '@/app/lock/CountdownCard';
+import { LockProblemCard } from '@/app/lock/LockProblemCard';
+import { LOCK_PROBLEMS } from '@/app/lock/lockProblems';
+import { HungryCard } from '@/app/tabs/cook/HungryCard';
 import { Notice } from '@/components/Notice';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
@@ -10,11 +16,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useBlock } from '@/hooks/useBlock';
 import { useBlockerStatus } from '@/hooks/useLock';
 import { usePlusGate } from '@/hooks/usePlusGate';
-import { AdmitOrderButton } from '../lock/AdmitOrderButton';
-import { CountdownCard } from '../lock/CountdownCard';
-import { LockProblemCard } from '../lock/LockProblemCard';
-import { LOCK_PROBLEMS } from '../lock/lockProblems';
-import { HungryCard } from '../tabs/cook/HungryCard';
 import { ExtendBlockButton } from './ExtendBlockButton';
 import { SelectionTiles } from './SelectionTiles';
 

@@ -1,4 +1,5 @@
-import { buildBlock, formatInstantDay } from '@doughkeep/core/locks';
+import { formatInstantDay } from '@doughkeep/core/dates';
+import { buildBlock } from '@doughkeep/core/locks';
 import { Column } from '@/components/Layout';
 import { RadioCard } from '@/components/RadioCard';
 import { useAppStore } from '@/context/StoreContext';

@@ -1,9 +1,9 @@
 import locked from '@iconify-icons/fluent-emoji-flat/locked';
 import motorScooter from '@iconify-icons/fluent-emoji-flat/motor-scooter';
 import pizza from '@iconify-icons/fluent-emoji-flat/pizza';
+import { PlusRequiredScreen } from '@/app/paywall/PlusRequiredScreen';
 import { useBlock } from '@/hooks/useBlock';
 import { usePlusGate } from '@/hooks/usePlusGate';
-import { PlusRequiredScreen } from '../paywall/PlusRequiredScreen';
 import { ActiveBlock } from './ActiveBlock';
 import { BlockSetup } from './BlockSetup';
 import { CompletedBlock } from './CompletedBlock';

@@ -2,15 +2,15 @@ import { BLOCK_LENGTHS } from '@doughkeep/core/locks';
 import locked from '@iconify-icons/fluent-emoji-flat/locked';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { IntroductionCard } from '@/app/lock/IntroductionCard';
+import { SelectionCard } from '@/app/lock/SelectionCard';
+import { useOpenLockSetup } from '@/app/lock/useOpenLockSetup';
 import { Heading } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useBlock } from '@/hooks/useBlock';
 import { useBlockerStatus } from '@/hooks/useLock';
-import { IntroductionCard } from '../lock/IntroductionCard';
-import { SelectionCard } from '../lock/SelectionCard';
-import { useOpenLockSetup } from '../lock/useOpenLockSetup';
 import { BlockLengthOptions } from './BlockLengthOptions';
 import { StartBlockSheet } from './StartBlockSheet';
 

@@ -1,11 +1,11 @@
 import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
 import unlocked from '@iconify-icons/fluent-emoji-flat/unlocked';
 import { useNavigation } from '@react-navigation/native';
+import { LOCK_PROBLEMS } from '@/app/lock/lockProblems';
 import { RowCard } from '@/components/RowCard';
 import { useBlock } from '@/hooks/useBlock';
 import { useGymMode } from '@/hooks/useGymMode';
 import { useBlockerStatus, useIsLocked } from '@/hooks/useLock';
-import { LOCK_PROBLEMS } from '../lock/lockProblems';
 
 /** For the top of Home: a lock that the phone cannot enforce, or a block that has just been completed. */
 export function LockAlertCard() {

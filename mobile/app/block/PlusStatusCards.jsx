@@ -1,4 +1,5 @@
-import { countBlockDays, formatInstantDay, formatInstantTime } from '@doughkeep/core/locks';
+import { formatInstantDay, formatInstantTime } from '@doughkeep/core/dates';
+import { countBlockDays } from '@doughkeep/core/locks';
 import { formatCount } from '@doughkeep/core/text';
 import flexedBiceps from '@iconify-icons/fluent-emoji-flat/flexed-biceps';
 import locked from '@iconify-icons/fluent-emoji-flat/locked';

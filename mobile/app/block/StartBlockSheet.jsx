@@ -1,4 +1,5 @@
-import { buildBlock, formatInstant, formatSelection } from '@doughkeep/core/locks';
+import { formatInstant } from '@doughkeep/core/dates';
+import { buildBlock, formatSelection } from '@doughkeep/core/locks';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FactList } from '@/components/FactList';
 import { showToast } from '@/components/ToastHost';

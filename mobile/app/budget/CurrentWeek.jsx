@@ -5,6 +5,9 @@ import greenSalad from '@iconify-icons/fluent-emoji-flat/green-salad';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { OrderRow } from '@/app/orders/OrderRow';
+import { StoredOrderSheet } from '@/app/spending/StoredOrderSheet';
+import { OrderLoggedSheet } from '@/app/tabs/home/OrderLoggedSheet';
 import { AppText, Heading } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -14,9 +17,6 @@ import { getTint } from '@/constants/theme';
 import { useAppStore } from '@/context/StoreContext';
 import { useUndoableOrder } from '@/hooks/useCheckIns';
 import { usePlusGate } from '@/hooks/usePlusGate';
-import { OrderRow } from '../orders/OrderRow';
-import { StoredOrderSheet } from '../spending/StoredOrderSheet';
-import { OrderLoggedSheet } from '../tabs/home/OrderLoggedSheet';
 import { WeekSummaryCard } from './WeekSummaryCard';
 
 const STATUS_MESSAGES = {

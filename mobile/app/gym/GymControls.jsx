@@ -2,6 +2,7 @@ import { MAX_LOCK_HOURS, MIN_LOCK_HOURS } from '@doughkeep/core/locks';
 import { formatCount } from '@doughkeep/core/text';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { useOpenLockSetup } from '@/app/lock/useOpenLockSetup';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { RowText } from '@/components/RowText';
@@ -10,7 +11,6 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useAppStore } from '@/context/StoreContext';
 import { useGymMode } from '@/hooks/useGymMode';
 import { useBlockerStatus } from '@/hooks/useLock';
-import { useOpenLockSetup } from '../lock/useOpenLockSetup';
 import { HEALTH_STORE_NAME } from './healthStoreName';
 import { LastWorkoutNotice, WorkoutAccessNotice } from './WorkoutNotices';
 

@@ -1,9 +1,10 @@
-import { formatInstant, formatInstantTime, measureGymLock } from '@doughkeep/core/locks';
+import { formatInstant, formatInstantTime } from '@doughkeep/core/dates';
+import { measureGymLock } from '@doughkeep/core/locks';
 import { pluralizeNoun } from '@doughkeep/core/text';
 import flexedBiceps from '@iconify-icons/fluent-emoji-flat/flexed-biceps';
+import { CountdownCard } from '@/app/lock/CountdownCard';
 import { useBlock } from '@/hooks/useBlock';
 import { useGymMode } from '@/hooks/useGymMode';
-import { CountdownCard } from '../lock/CountdownCard';
 
 function describeRemainingTime(minuteCount) {
   if (minuteCount < 60) return { figure: minuteCount, unit: `${pluralizeNoun(minuteCount, 'minute')} left` };

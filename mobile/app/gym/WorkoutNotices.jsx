@@ -1,4 +1,5 @@
-import { formatInstant, hasRecentWorkout } from '@doughkeep/core/locks';
+import { formatInstant } from '@doughkeep/core/dates';
+import { hasRecentWorkout } from '@doughkeep/core/locks';
 import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
 import redHeart from '@iconify-icons/fluent-emoji-flat/red-heart';
 import runningShoe from '@iconify-icons/fluent-emoji-flat/running-shoe';

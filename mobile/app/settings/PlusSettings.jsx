@@ -1,7 +1,10 @@
-import { formatInstantDay } from '@doughkeep/core/locks';
+import { formatInstantDay } from '@doughkeep/core/dates';
 import { formatCount } from '@doughkeep/core/text';
 import sparkles from '@iconify-icons/fluent-emoji-flat/sparkles';
 import { useNavigation } from '@react-navigation/native';
+import { LOCK_PROBLEMS } from '@/app/lock/lockProblems';
+import { PLAN_NAMES } from '@/app/paywall/planText';
+import { useRestorePurchases } from '@/app/paywall/useRestorePurchases';
 import { Button } from '@/components/Button';
 import { EqualRow } from '@/components/Layout';
 import { ListItem, ListSection } from '@/components/ListSection';
@@ -14,9 +17,6 @@ import { useGymMode } from '@/hooks/useGymMode';
 import { useBlockerStatus } from '@/hooks/useLock';
 import { useMoney } from '@/hooks/useMoney';
 import { usePlusGate } from '@/hooks/usePlusGate';
-import { LOCK_PROBLEMS } from '../lock/lockProblems';
-import { PLAN_NAMES } from '../paywall/planText';
-import { useRestorePurchases } from '../paywall/useRestorePurchases';
 
 function SubscriptionCard() {
   const navigation = useNavigation();

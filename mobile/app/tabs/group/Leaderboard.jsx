@@ -1,5 +1,5 @@
 import { compareWithAdjacentMember, rankMembers } from '@doughkeep/core/accounts';
-import { formatInstant } from '@doughkeep/core/locks';
+import { formatInstant } from '@doughkeep/core/dates';
 import sportsMedal from '@iconify-icons/fluent-emoji-flat/sports-medal';
 import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
 import { useMemo, useState } from 'react';
