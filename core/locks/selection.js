@@ -28,6 +28,16 @@ export function buildSuggestedSelection(selectionStyle) {
   };
 }
 
+/** Combines two selections. Beyond MAX_DOMAIN_COUNT, the domains of `first` take precedence. */
+export function mergeSelections(first, second, mergePickedApps) {
+  const pickedApps = [first.picked_apps, second.picked_apps].filter(Boolean);
+  return {
+    picked_apps: pickedApps.length === 2 ? mergePickedApps(...pickedApps) : (pickedApps[0] ?? null),
+    package_names: [...new Set([...first.package_names, ...second.package_names])],
+    domains: [...new Set([...first.domains, ...second.domains])].slice(0, MAX_DOMAIN_COUNT),
+  };
+}
+
 export function countSelection({ picked_apps: pickedApps, package_names: packageNames, domains }) {
   return {
     appCount: packageNames.length + (pickedApps?.app_count ?? 0),

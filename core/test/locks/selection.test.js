@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createDomainField, formatSelection } from '../../locks/index.js';
+import { createDomainField, EMPTY_SELECTION, formatSelection, mergeSelections } from '../../locks/index.js';
 
 const FIFTY_DOMAINS = Array.from({ length: 50 }, (_, domainIndex) => `pizza${domainIndex}.example`);
 
@@ -12,6 +12,15 @@ test('formatSelection adds the picker’s websites to the listed domains', () =>
   };
 
   assert.equal(formatSelection(selection), '3 apps, 1 app category and 2 websites');
+});
+
+test('mergeSelections keeps the domains of the first selection at the limit of 50', () => {
+  const { domains } = mergeSelections(
+    { ...EMPTY_SELECTION, domains: ['doordash.com'] },
+    { ...EMPTY_SELECTION, domains: FIFTY_DOMAINS },
+  );
+
+  assert.deepEqual(domains, ['doordash.com', ...FIFTY_DOMAINS.slice(0, 49)]);
 });
 
 test('createDomainField reduces a pasted address to its domain', () => {

@@ -1,11 +1,9 @@
 import { parseDomain } from '@doughkeep/core/deliveryServices';
 import { Platform } from 'react-native';
-
 import { includesListedEntries } from '@/services/appBlocker/includesListedEntries';
-
 import { createFakePermission } from './createFakePermission';
 import { FakeAppPicker } from './FakeAppPicker';
-import { INSTALLED_APPS, toPackageNames } from './installedApps';
+import { INSTALLED_APPS, toPackageNames, toPickedApps } from './installedApps';
 
 const DEFAULT_SELECTION_STYLE = Platform.OS === 'ios' ? 'systemPicker' : 'appList';
 const NO_ENTRIES = { package_names: [], domains: [] };
@@ -15,6 +13,10 @@ function listEntries(selection) {
     package_names: [...selection.package_names, ...toPackageNames(selection.picked_apps)],
     domains: selection.domains,
   };
+}
+
+function mergePickedApps(...pickedApps) {
+  return toPickedApps([...new Set(pickedApps.flatMap(toPackageNames))]);
 }
 
 /** An AppBlocker whose lock expires by `clock` alone, as on a phone where the app is closed. */
@@ -33,7 +35,7 @@ export function createFakeAppBlocker({ clock, selectionStyle = DEFAULT_SELECTION
 
   const selectionMembers =
     selectionStyle === 'systemPicker'
-      ? { AppPicker: FakeAppPicker }
+      ? { AppPicker: FakeAppPicker, mergePickedApps }
       : { listInstalledApps: async () => INSTALLED_APPS };
 
   return {

@@ -1,8 +1,6 @@
 /** The Android AppBlocker. It stores the lock, and the accessibility service of modules/app-blocker enforces it. */
 import { AppState, Linking } from 'react-native';
-
 import { AppBlocker } from '@/modules/app-blocker';
-
 import { includesListedEntries } from './includesListedEntries';
 
 function waitForForeground() {

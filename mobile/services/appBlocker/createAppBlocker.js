@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
  * @typedef {object} AppBlocker
  * @property {'systemPicker' | 'appList'} selectionStyle Whether `AppPicker` or `listInstalledApps` exists.
  * @property {Function} [AppPicker] A component with the props `pickedApps` and `onClose(pickedApps)`.
+ * @property {(firstApps: PickedApps, secondApps: PickedApps) => PickedApps} [mergePickedApps]
  * @property {() => Promise<{ packageName: string, name: string, iconUri: string | null }[]>} [listInstalledApps]
  * @property {(selection: Selection, requiredSelection: Selection) => boolean} includesSelection
  * @property {() => Promise<'granted' | 'denied' | 'undetermined'>} getPermissionStatus

@@ -1,7 +1,6 @@
 /** The iOS AppBlocker: a Screen Time shield for the picked apps and a web content filter for the domains. */
 import { Linking } from 'react-native';
 import * as DeviceActivity from 'react-native-device-activity';
-
 import { includesListedEntries } from './includesListedEntries';
 import { ScreenTimePicker } from './ScreenTimePicker';
 import { cancelRelease, scheduleRelease } from './screenTimeSchedule';
@@ -51,6 +50,16 @@ function includesSelection(selection, requiredSelection) {
   );
 }
 
+function mergePickedApps(firstApps, secondApps) {
+  const union = DeviceActivity.union(toSelectionInput(firstApps), toSelectionInput(secondApps));
+  return {
+    token: union.familyActivitySelection,
+    app_count: union.applicationCount,
+    category_count: union.categoryCount,
+    website_count: union.webdomainCount,
+  };
+}
+
 // blockSelection and setWebContentFilterPolicy swallow their errors, so both results are read back.
 function shieldApps(pickedApps) {
   DeviceActivity.blockSelection(toSelectionInput(pickedApps));
@@ -92,6 +101,7 @@ async function clearData() {
 export const screenTimeBlocker = {
   selectionStyle: 'systemPicker',
   AppPicker: ScreenTimePicker,
+  mergePickedApps,
   includesSelection,
   getPermissionStatus,
   requestPermission,

@@ -1,5 +1,4 @@
 import { UIBlurEffectStyle, updateShield } from 'react-native-device-activity';
-
 import { LIGHT_COLORS } from '@/constants/theme';
 
 function toShieldColor(hexColor) {

@@ -18,6 +18,7 @@ export function mergePlusBackup(state, backup) {
     entitlement: state.entitlement,
     lockSelection: state.lockSelection,
     hasLostPickedApps: state.hasLostPickedApps,
+    expiredLocks: state.expiredLocks,
     block: mergeRestoredBlock(state.block, backup.block),
     budgetChanges: backup.budgetChanges,
     gymMode: { ...state.gymMode, lock_hours: backup.gymMode.lock_hours },

@@ -1,4 +1,5 @@
 import { toLocalDate } from '@doughkeep/core/dates';
+import { recordOrderDay } from '@doughkeep/core/goals';
 import {
   blockSchema,
   buildBlock,
@@ -7,8 +8,16 @@ import {
   isBlockActive,
   releaseGymLock,
 } from '@doughkeep/core/locks';
-import { applyLoggedOrder } from '../habit/transitions';
+import { parseISO } from 'date-fns/parseISO';
+import { applyLoggedOrder, applySavingsTransition } from '../habit/transitions';
+import { archiveExpiredLock } from './expiredLocksSlice';
 import { selectBlockerStatus, selectIsLocked } from './selectors';
+
+/** Amends a check-in dated after `today`, whose streak would survive "I ordered" under a clock that is set back. */
+function amendFutureCheckIn(state, today) {
+  const { date } = state.checkIns.at(-1);
+  return date > today ? applySavingsTransition(state, recordOrderDay, { date, now: parseISO(date) }) : null;
+}
 
 function createBlockActions({ set, get, services: { clock, ids } }) {
   return {
@@ -17,7 +26,8 @@ function createBlockActions({ set, get, services: { clock, ids } }) {
       return get().commitLockChanges((state) => {
         const now = clock.getNow();
         const canBlock = state.entitlement.active && selectBlockerStatus(state) === 'ready';
-        return canBlock && !isBlockActive(state.block, now) ? { block: buildBlock(lengthDays, now) } : null;
+        if (!canBlock || isBlockActive(state.block, now)) return null;
+        return { block: buildBlock(lengthDays, now), expiredLocks: archiveExpiredLock(state, now) };
       });
     },
 
@@ -31,10 +41,12 @@ function createBlockActions({ set, get, services: { clock, ids } }) {
       const state = get();
       if (!selectIsLocked(state)) return;
       const now = clock.getNow();
+      const today = toLocalDate(now);
       const orderId = ids.createId();
-      const { orders, ...savings } = applyLoggedOrder(state, { date: toLocalDate(now), orderId, now });
+      const { orders, ...savings } = applyLoggedOrder(state, { date: today, orderId, now });
       set({
         ...savings,
+        ...amendFutureCheckIn({ ...state, ...savings }, today),
         orders: orders.map((order) => (order.id === orderId ? { ...order, total } : order)),
         block: endBlockEarly(state.block, now),
         gymMode: releaseGymLock(state.gymMode, now),

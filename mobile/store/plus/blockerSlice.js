@@ -10,6 +10,7 @@ import {
 import { createTaskQueue } from '@doughkeep/core/tasks';
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
+import { archiveExpiredLock } from './expiredLocksSlice';
 import { selectIsLocked, selectLockDeadline } from './selectors';
 
 function createBlockerActions({ set, get, services: { appBlocker, clock } }) {
@@ -87,7 +88,8 @@ function createBlockerActions({ set, get, services: { appBlocker, clock } }) {
       if (selectIsLocked(get()) && !appBlocker.includesSelection(selection, get().lockSelection)) {
         return 'weaker';
       }
-      set({ lockSelection: selection, hasLostPickedApps: false });
+      const expiredLocks = archiveExpiredLock(get(), get().now);
+      set({ lockSelection: selection, hasLostPickedApps: false, expiredLocks });
       return 'saved';
     },
   };

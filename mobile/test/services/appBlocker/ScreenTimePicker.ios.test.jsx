@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-
 import { ScreenTimePicker } from '@/services/appBlocker/ScreenTimePicker';
 
 jest.mock('react-native-device-activity', () => ({ DeviceActivitySelectionSheetView: 'SheetView' }));

@@ -1,5 +1,4 @@
 import { AppState, Linking } from 'react-native';
-
 import { AppBlocker } from '@/modules/app-blocker';
 import { createAppBlocker } from '@/services/appBlocker/createAppBlocker';
 

@@ -7,8 +7,14 @@ function parseToken({ activitySelectionToken }) {
   return activitySelectionToken?.split(',') ?? [];
 }
 
-function countEntries(entries, kind) {
-  return entries.filter((entry) => entry.startsWith(`${kind}:`)).length;
+function describeEntries(entries) {
+  const countEntries = (kind) => entries.filter((entry) => entry.startsWith(`${kind}:`)).length;
+  return {
+    familyActivitySelection: entries.join(','),
+    applicationCount: countEntries('app'),
+    categoryCount: countEntries('category'),
+    webdomainCount: countEntries('website'),
+  };
 }
 
 export function createFakeScreenTime() {
@@ -58,14 +64,10 @@ export function createFakeScreenTime() {
     stopMonitoring(activityNames) {
       for (const activityName of activityNames) delete system.schedules[activityName];
     },
-    difference(firstInput, secondInput) {
-      const entries = parseToken(firstInput).filter((entry) => !parseToken(secondInput).includes(entry));
-      return {
-        applicationCount: countEntries(entries, 'app'),
-        categoryCount: countEntries(entries, 'category'),
-        webdomainCount: countEntries(entries, 'website'),
-      };
-    },
+    difference: (firstInput, secondInput) =>
+      describeEntries(parseToken(firstInput).filter((entry) => !parseToken(secondInput).includes(entry))),
+    union: (firstInput, secondInput) =>
+      describeEntries([...new Set([...parseToken(firstInput), ...parseToken(secondInput)])]),
     userDefaultsSet({ key, value }) {
       if (JSON.stringify(value).includes(':null')) throw new Error(`UserDefaults key ${key} holds null`);
       system.userDefaults[key] = value;

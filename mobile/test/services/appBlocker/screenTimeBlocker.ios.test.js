@@ -1,5 +1,4 @@
 import { createAppBlocker } from '@/services/appBlocker/createAppBlocker';
-
 import { createFakeScreenTime } from './createFakeScreenTime';
 
 const mockNativeModule = {};
@@ -203,4 +202,15 @@ test.each([
   const requiredSelection = createSelection({ token: 'app:a,category:c,website:w' });
 
   expect(appBlocker.includesSelection(createSelection(draft), requiredSelection)).toBe(expectedResult);
+});
+
+test('mergePickedApps returns the token and the counts of the union', () => {
+  const { appBlocker } = setUpBlocker();
+
+  expect(appBlocker.mergePickedApps({ token: 'app:a,website:w' }, { token: 'app:a,app:b' })).toEqual({
+    token: 'app:a,website:w,app:b',
+    app_count: 2,
+    category_count: 0,
+    website_count: 1,
+  });
 });

@@ -3,6 +3,8 @@ import { mergePlusBackup, selectPlusBackup } from '@/store/plus/backup';
 import { flushPromises, launchStore, restartStore } from '../../support/launchStore';
 import { BLOCK_END, enterForeground, expectLockedUntil, expectUnlocked } from '../../support/lockHelpers';
 
+const PIZZA_SELECTION = { ...EMPTY_SELECTION, domains: ['pizza.example'] };
+
 let launch;
 let store;
 let services;
@@ -27,15 +29,59 @@ test('a lapse leaves the block in force', async () => {
   await expectBlockInForce();
 });
 
-test('moving the clock past ends_at and back leaves the block in force', async () => {
-  services.clock.advanceClock({ days: 60 });
-  await flushPromises();
-  store.getState().markBlockOutcomeSeen();
-  expectUnlocked(services);
+describe('moving the clock past ends_at and back', () => {
+  beforeEach(async () => {
+    services.clock.advanceClock({ days: 60 });
+    await flushPromises();
+    store.getState().markBlockOutcomeSeen();
+  });
 
-  services.clock.advanceClock({ days: -60 });
+  test('leaves the block in force', async () => {
+    expectUnlocked(services);
 
-  await expectBlockInForce();
+    services.clock.advanceClock({ days: -60 });
+
+    await expectBlockInForce();
+  });
+
+  test('restores the apps and websites that were removed in between, also after a restart', async () => {
+    store.getState().saveLockSelection(PIZZA_SELECTION);
+    await restartStore(launch);
+
+    services.clock.advanceClock({ days: -60 });
+
+    await expectBlockInForce();
+  });
+
+  test('restores the block after its replacement was ended early', async () => {
+    await store.getState().startBlock(30);
+    store.getState().admitOrder(25_00);
+
+    services.clock.advanceClock({ days: -60 });
+
+    await expectBlockInForce();
+  });
+
+  test('restores the selection after a second block expired in between', async () => {
+    store.getState().saveLockSelection(PIZZA_SELECTION);
+    await store.getState().startBlock(30);
+    services.clock.advanceClock({ days: 60 });
+    store.getState().saveLockSelection(PIZZA_SELECTION);
+
+    services.clock.advanceClock({ days: -120 });
+    await flushPromises();
+
+    expectLockedUntil(services, '2027-04-08T23:30:00.000Z');
+  });
+
+  test('keeps a website that was added in between', async () => {
+    store.getState().saveLockSelection(PIZZA_SELECTION);
+
+    services.clock.advanceClock({ days: -60 });
+    await flushPromises();
+
+    expect(services.appBlocker.isWebsiteBlocked('pizza.example')).toBe(true);
+  });
 });
 
 test('unreadable storage leaves the block in force', async () => {

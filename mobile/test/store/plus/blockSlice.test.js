@@ -1,3 +1,4 @@
+import { calculateStreak } from '@doughkeep/core/checkIns';
 import { selectPlusBackup } from '@/store/plus/backup';
 import { selectBlockerStatus } from '@/store/plus/selectors';
 import { flushPromises, launchStore } from '../../support/launchStore';
@@ -72,6 +73,15 @@ describe('admitOrder', () => {
       ordered: true,
       credited_amount: 0,
     });
+  });
+
+  test('resets the streak under a clock that is set back', async () => {
+    const { store, services } = await launchStore({ scenario: 'block' });
+    services.clock.advanceClock({ days: -60 });
+
+    store.getState().admitOrder(25_00);
+
+    expect(calculateStreak(store.getState().checkIns, '2027-01-08').clean_days).toBe(0);
   });
 
   test('ends a block and a gym lock together', async () => {
