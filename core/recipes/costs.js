@@ -4,25 +4,23 @@ import { listRecipeIngredients } from './recipes.js';
 /** Typical delivery fee, service fee and tip on a one-person order in the US. */
 const DELIVERY_EXTRAS_USD = 8;
 
-/** Estimated local price, in major units, of what costs one US dollar in a US shop or delivery app. */
-const PRICE_LEVELS = {
-  USD: { grocery: 1, takeaway: 1 },
-  GBP: { grocery: 0.6, takeaway: 0.68 },
-  EUR: { grocery: 0.8, takeaway: 0.78 },
-  CAD: { grocery: 1.4, takeaway: 1.25 },
-  AUD: { grocery: 1.45, takeaway: 1.3 },
-  INR: { grocery: 28, takeaway: 16 },
-};
-
-/** False when the costs in `currency` are US prices at the bundled exchange rate. */
-export function hasLocalFoodPrices(currency) {
-  return currency in PRICE_LEVELS;
-}
-
-function getPriceLevel(currency) {
-  const { unitsPerUsd } = CURRENCIES[currency];
-  return PRICE_LEVELS[currency] ?? { grocery: unitsPerUsd, takeaway: unitsPerUsd };
-}
+/** Estimated food prices as a fraction of US prices. Each level is that of its first currency. */
+const PRICE_LEVELS = [
+  { grocery: 1, takeaway: 1, currencies: ['USD', 'CHF', 'NOK', 'DKK', 'ILS'] },
+  { grocery: 1.02, takeaway: 0.91, currencies: ['AUD', 'NZD'] },
+  { grocery: 0.99, takeaway: 0.88, currencies: ['CAD', 'SGD', 'HKD', 'KRW'] },
+  { grocery: 0.91, takeaway: 0.89, currencies: ['EUR', 'SEK'] },
+  {
+    grocery: 0.79,
+    takeaway: 0.9,
+    currencies: ['GBP', 'JPY', 'TWD', 'AED', 'SAR', 'MXN', 'PLN', 'CZK', 'RON'],
+  },
+  {
+    grocery: 0.29,
+    takeaway: 0.165,
+    currencies: ['INR', 'IDR', 'VND', 'PKR', 'PHP', 'THB', 'MYR', 'TRY', 'ZAR', 'BRL'],
+  },
+];
 
 /** Rounds to whole major units and two significant digits, so that an estimate does not look exact. */
 function roundEstimate(majorUnits) {
@@ -40,10 +38,11 @@ function calculateIngredientUsd({ quantity, packSize, packUsd, isPerishable }) {
  * portion saves `takeawayCost` (one delivered portion) minus `portionCost` (its share of `shopCost`).
  */
 export function calculateFakeawayCosts(recipe, currency) {
-  const priceLevel = getPriceLevel(currency);
+  const { grocery, takeaway } = PRICE_LEVELS.find(({ currencies }) => currencies.includes(currency));
+  const { unitsPerUsd } = CURRENCIES[currency];
   const shopUsd = listRecipeIngredients(recipe).reduce((sum, item) => sum + calculateIngredientUsd(item), 0);
-  const shopCost = roundEstimate(shopUsd * priceLevel.grocery);
-  const takeawayCost = roundEstimate((recipe.menuUsd + DELIVERY_EXTRAS_USD) * priceLevel.takeaway);
+  const shopCost = roundEstimate(shopUsd * grocery * unitsPerUsd);
+  const takeawayCost = roundEstimate((recipe.menuUsd + DELIVERY_EXTRAS_USD) * takeaway * unitsPerUsd);
   const portionCost = roundEstimate(Math.ceil(shopCost / recipe.portions));
   const leftoverCount = recipe.portions - 1;
   return {

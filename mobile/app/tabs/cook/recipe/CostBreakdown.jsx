@@ -1,4 +1,4 @@
-import { calculateFakeawayCosts, hasLocalFoodPrices } from '@doughkeep/core/recipes';
+import { calculateFakeawayCosts } from '@doughkeep/core/recipes';
 import { formatCount } from '@doughkeep/core/text';
 import moneyBag from '@iconify-icons/fluent-emoji-flat/money-bag';
 import motorScooter from '@iconify-icons/fluent-emoji-flat/motor-scooter';
@@ -34,9 +34,7 @@ export function CostBreakdown({ recipe }) {
         subtitle={`${formatCount(costs.leftoverCount, 'portion')} × (${takeawayText} − ${portionText}), if you eat leftovers instead of ordering.`}
       />
       <AppText variant="caption" color="textMuted">
-        {hasLocalFoodPrices(currency)
-          ? 'These are typical prices. Your store and your restaurant will differ.'
-          : `These are typical US prices converted to ${currency}, so yours may be quite different.`}
+        These are our estimates of typical prices. Your store and your restaurant may be quite different.
       </AppText>
     </>
   );
