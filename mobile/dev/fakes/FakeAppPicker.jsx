@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Button, Modal, StyleSheet, Switch, Text, View } from 'react-native';
-
 import { INSTALLED_APPS, toPackageNames, toPickedApps } from './installedApps';
 
 /** Stands in for the Screen Time picker, so it has the system's look instead of the app's. */

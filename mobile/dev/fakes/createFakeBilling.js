@@ -1,9 +1,7 @@
 import { toInstant } from '@doughkeep/core/dates';
 import { addDays } from 'date-fns/addDays';
-
-import { BillingError } from '@/services/billing/BillingError';
+import { showToast } from '@/components/ToastHost';
 import { INACTIVE_ENTITLEMENT } from '@/services/billing/plans';
-
 import { createEmitter } from './createEmitter';
 
 const PERIOD_DAYS = { yearly: 365, weekly: 7 };
@@ -20,7 +18,7 @@ export function createFakeBilling({ clock }) {
   let isTrialEligible = true;
 
   function assertStoreAvailable() {
-    if (!isStoreAvailable) throw new BillingError('store_unavailable', 'The fake store is unavailable');
+    if (!isStoreAvailable) throw new Error('The fake store is unavailable');
   }
 
   function setEntitlement(nextEntitlement) {
@@ -51,7 +49,7 @@ export function createFakeBilling({ clock }) {
     async purchase(planId) {
       assertStoreAvailable();
       if (purchaseOutcome === 'failed') {
-        throw new BillingError('purchase_failed', `The fake store declined plan ${planId}`);
+        throw new Error(`The fake store declined plan ${planId}`);
       }
       if (purchaseOutcome === 'pending') pendingPlanId = planId;
       if (purchaseOutcome === 'purchased') startSubscription(planId);
@@ -67,7 +65,7 @@ export function createFakeBilling({ clock }) {
       return entitlement;
     },
     subscribeToEntitlement: entitlementUpdates.subscribe,
-    async openSubscriptionPage() {},
+    openSubscriptionPage: async () => showToast('A release build opens the store’s subscription page here.'),
 
     // Simulation controls
     startSubscription,

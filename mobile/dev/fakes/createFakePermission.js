@@ -1,3 +1,5 @@
+import { showToast } from '@/components/ToastHost';
+
 /** The permission methods that the fake services share. A request is granted unless told otherwise. */
 export function createFakePermission() {
   let status = 'undetermined';
@@ -9,7 +11,7 @@ export function createFakePermission() {
       if (status !== 'granted') status = requestResult;
       return status;
     },
-    async openPermissionSettings() {},
+    openPermissionSettings: async () => showToast('A phone opens its settings here.'),
 
     // Simulation controls
     isPermissionGranted: () => status === 'granted',

@@ -1,5 +1,4 @@
 import { findLatestEnd } from '@/services/workouts/findLatestEnd';
-
 import { createEmitter } from './createEmitter';
 import { createFakePermission } from './createFakePermission';
 

@@ -1,6 +1,4 @@
 import { Linking, Platform } from 'react-native';
-
-import { BillingError } from './BillingError';
 import { countPeriodDays, INACTIVE_ENTITLEMENT, PRODUCT_IDS } from './plans';
 
 /**
@@ -16,31 +14,20 @@ const loadStoreClient = Platform.select({
   android: () => require('./playStoreClient'),
 });
 
-function wrapRejection(code, promise) {
-  return promise.catch((error) => {
-    throw new BillingError(code, error.message, { cause: error });
-  });
-}
-
 function findByPlan(records, planId) {
   return records.find((record) => record.productId === PRODUCT_IDS[planId]);
 }
 
-/** Sells Doughkeep Plus through the platform's store. Store calls reject with a BillingError. */
+/** Sells Doughkeep Plus through the platform's store. Its calls reject when the store fails. */
 export function createBilling() {
   const storeClient = loadStoreClient();
 
   /** @returns {Promise<Plan[]>} */
   async function getPlans() {
-    const products = await wrapRejection(
-      'store_unavailable',
-      storeClient.getProducts(Object.values(PRODUCT_IDS)),
-    );
+    const products = await storeClient.getProducts(Object.values(PRODUCT_IDS));
     return PLAN_IDS.map((planId) => {
       const product = findByPlan(products, planId);
-      if (!product) {
-        throw new BillingError('store_unavailable', `The store has no productId ${PRODUCT_IDS[planId]}`);
-      }
+      if (!product) throw new Error(`The store has no productId ${PRODUCT_IDS[planId]}`);
       const trialDays = product.trialPeriod ? countPeriodDays(product.trialPeriod) : null;
       return { id: planId, priceText: product.priceText, trialDays };
     });
@@ -48,7 +35,7 @@ export function createBilling() {
 
   /** @returns {Promise<Entitlement>} */
   async function getEntitlement() {
-    const subscriptions = await wrapRejection('store_unavailable', storeClient.getActiveSubscriptions());
+    const subscriptions = await storeClient.getActiveSubscriptions();
     const planId = PLAN_IDS.find((id) => findByPlan(subscriptions, id));
     if (!planId) return INACTIVE_ENTITLEMENT;
     return { active: true, plan: planId, expires_at: findByPlan(subscriptions, planId).expiresAt ?? null };
@@ -56,14 +43,14 @@ export function createBilling() {
 
   /** @returns {Promise<{ status: 'purchased' | 'pending' | 'cancelled', entitlement: Entitlement }>} */
   async function purchase(planId) {
-    const status = await wrapRejection('purchase_failed', storeClient.purchaseProduct(PRODUCT_IDS[planId]));
+    const status = await storeClient.purchaseProduct(PRODUCT_IDS[planId]);
     const entitlement = await getEntitlement();
     // A store can accept a purchase before its payment clears.
     return { status: status === 'purchased' && !entitlement.active ? 'pending' : status, entitlement };
   }
 
   async function restore() {
-    await wrapRejection('store_unavailable', storeClient.syncPurchases());
+    await storeClient.syncPurchases();
     return getEntitlement();
   }
 

@@ -1,6 +1,5 @@
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
-
 import { CHANNEL_ID, processResponse, registerActions } from './checkInNotification';
 import { createScheduler } from './createScheduler';
 

@@ -1,5 +1,4 @@
 import * as Notifications from 'expo-notifications';
-
 import { processResponse, registerActions } from './checkInNotification';
 import { createScheduler } from './createScheduler';
 

@@ -1,7 +1,6 @@
 import { createTaskQueue } from '@doughkeep/core/tasks';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
-
 import { buildRequest, toIdentifier } from './checkInNotification';
 
 const FOREGROUND_BEHAVIOR = {

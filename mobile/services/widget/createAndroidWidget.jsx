@@ -1,5 +1,4 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
-
 import { CleanDaysWidget } from '@/widgets/android/CleanDaysWidget';
 import { MoneyKeptWidget } from '@/widgets/android/MoneyKeptWidget';
 

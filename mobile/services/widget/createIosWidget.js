@@ -1,5 +1,4 @@
 import { createWidget } from 'expo-widgets';
-
 import { StreakWidget } from '@/widgets/ios/StreakWidget';
 
 export function createIosWidget() {

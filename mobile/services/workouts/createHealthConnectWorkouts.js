@@ -4,9 +4,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { Linking } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
-
 import { HealthRationale } from '@/modules/health-rationale';
-
 import { findLatestEnd } from './findLatestEnd';
 
 const TASK_NAME = 'read-workouts';

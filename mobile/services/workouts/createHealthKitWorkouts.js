@@ -1,7 +1,6 @@
 import { createTaskQueue } from '@doughkeep/core/tasks';
 import * as HealthKit from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
-
 import { findLatestEnd } from './findLatestEnd';
 
 const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier';

@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
  * @property {() => Promise<'granted' | 'denied' | 'undetermined'>} getPermissionStatus
  * @property {() => Promise<'granted' | 'denied' | 'undetermined'>} requestPermission
  * @property {() => Promise<void>} openPermissionSettings
- * @property {(since: string) => Promise<string | null>} getLatestWorkoutEnd Resolves the latest end at or after
- *   the instant `since`, and rejects while the health store is unreadable.
+ * @property {(range: { since: string, until: string }) => Promise<string | null>} getLatestWorkoutEnd Resolves
+ *   the latest end between the two instants, and rejects while the health store is unreadable.
  * @property {() => Promise<void>} enableBackgroundDelivery
  * @property {() => Promise<void>} disableBackgroundDelivery
  * @property {(handler: () => Promise<void>) => void} registerBackgroundHandler A background launch mounts no

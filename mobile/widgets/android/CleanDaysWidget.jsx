@@ -1,9 +1,7 @@
 'use no memo';
 
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
-
 import { FONTS, LIGHT_COLORS } from '@/constants/theme';
-
 import { WidgetCard } from './WidgetCard';
 import { WidgetFigure } from './WidgetFigure';
 

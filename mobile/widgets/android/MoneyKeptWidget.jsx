@@ -2,9 +2,7 @@
 
 import { createLogoSvg } from '@doughkeep/core/brand';
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
-
 import { FONTS, LIGHT_COLORS } from '@/constants/theme';
-
 import { WidgetCard } from './WidgetCard';
 import { WidgetFigure } from './WidgetFigure';
 

@@ -1,7 +1,6 @@
 'use no memo';
 
 import { FlexWidget } from 'react-native-android-widget';
-
 import { RADII, SPACING } from '@/constants/theme';
 
 /** Android draws a widget as one bitmap, so `accessibilityLabel` is all that a screen reader gets. */

@@ -1,7 +1,6 @@
 'use no memo';
 
 import { TextWidget } from 'react-native-android-widget';
-
 import { FONTS } from '@/constants/theme';
 
 /** One line of heading text that shrinks to fit its parent's width and `height`. */

@@ -1,5 +1,4 @@
 import { Linking } from 'react-native';
-
 import { StoreBilling } from '@/modules/store-billing';
 import { createBilling } from '@/services/billing/createBilling';
 
@@ -31,10 +30,10 @@ test("getPlans returns the store's prices and trial, yearly first", async () => 
   ]);
 });
 
-test('getPlans rejects with store_unavailable when a product is missing', async () => {
+test('getPlans rejects when a product is missing', async () => {
   StoreBilling.getProducts.mockResolvedValue([WEEKLY_PRODUCT]);
 
-  await expect(createBilling().getPlans()).rejects.toMatchObject({ code: 'store_unavailable' });
+  await expect(createBilling().getPlans()).rejects.toThrow('no productId doughkeep_plus_yearly');
 });
 
 test('getEntitlement stays active in a grace period after expires_at', async () => {
@@ -76,14 +75,14 @@ test('restore returns the entitlement that the sync fetched', async () => {
 });
 
 test.each([
-  ['getPlans', 'store_unavailable', 'getProducts'],
-  ['getEntitlement', 'store_unavailable', 'getEntitlements'],
-  ['restore', 'store_unavailable', 'syncPurchases'],
-  ['purchase', 'purchase_failed', 'purchaseProduct'],
-])('%s rejects with %s when %s fails', async (methodName, code, functionName) => {
+  ['getPlans', 'getProducts'],
+  ['getEntitlement', 'getEntitlements'],
+  ['restore', 'syncPurchases'],
+  ['purchase', 'purchaseProduct'],
+])('%s rejects when %s fails', async (methodName, functionName) => {
   StoreBilling[functionName].mockRejectedValue(new Error('networkError'));
 
-  await expect(createBilling()[methodName]('yearly')).rejects.toMatchObject({ code });
+  await expect(createBilling()[methodName]('yearly')).rejects.toThrow('networkError');
 });
 
 test('subscribeToEntitlement reports a transaction update', async () => {

@@ -97,10 +97,10 @@ describe('purchase', () => {
     expect(await createBilling().purchase('yearly')).toMatchObject({ status: 'cancelled' });
   });
 
-  test('rejects with purchase_failed for responseCode 6', async () => {
+  test('rejects for responseCode 6', async () => {
     StoreBilling.purchaseProduct.mockResolvedValue(6);
 
-    await expect(createBilling().purchase('yearly')).rejects.toMatchObject({ code: 'purchase_failed' });
+    await expect(createBilling().purchase('yearly')).rejects.toThrow('responseCode 6');
   });
 
   test('does not buy a second plan alongside an existing one', async () => {

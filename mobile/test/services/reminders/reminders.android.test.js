@@ -1,7 +1,5 @@
 import * as TaskManager from 'expo-task-manager';
-
 import { createReminders } from '@/services/reminders/createReminders';
-
 import { createResponse, mockNotifications } from './mockNotifications';
 
 jest.mock('expo-notifications', () => mockNotifications);

@@ -1,5 +1,4 @@
 import { createReminders } from '@/services/reminders/createReminders';
-
 import { createResponse, mockNotifications } from './mockNotifications';
 
 jest.mock('expo-notifications', () => mockNotifications);

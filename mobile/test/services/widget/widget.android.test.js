@@ -1,7 +1,5 @@
 import { AppRegistry, NativeModules } from 'react-native';
-
 import { createWidget } from '@/services/widget/createWidget';
-
 import { listConfiguredWidgets } from './listConfiguredWidgets';
 
 const CONTENT = { cleanDays: '23', cleanDaysLabel: 'clean days', moneyKept: '$460' };

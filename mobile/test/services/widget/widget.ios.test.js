@@ -1,10 +1,7 @@
 import { runInNewContext } from 'node:vm';
-
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { createWidget as createExpoWidget } from 'expo-widgets';
-
 import { createWidget } from '@/services/widget/createWidget';
-
 import { listConfiguredWidgets } from './listConfiguredWidgets';
 
 const mockUpdateSnapshot = jest.fn();

@@ -1,7 +1,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, NativeModules } from 'react-native';
-
 import { HealthRationale } from '@/modules/health-rationale';
 import { createWorkouts } from '@/services/workouts/createWorkouts';
 

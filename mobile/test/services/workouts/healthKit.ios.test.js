@@ -1,5 +1,4 @@
 import * as HealthKit from '@kingstinct/react-native-healthkit';
-
 import { createWorkouts } from '@/services/workouts/createWorkouts';
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
