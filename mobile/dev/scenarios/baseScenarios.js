@@ -1,3 +1,4 @@
+import { calculateDailySpend, findDailySpendBasis } from '@doughkeep/core/dailySpend';
 import { addDaysToDate } from '@doughkeep/core/dates';
 import { createOrderHistory } from './createOrderHistory';
 
@@ -12,11 +13,15 @@ export function seedOnboardedUser({ store }) {
   });
 }
 
-/** An onboarded user whose imported history ends 24 days ago. */
-export function seedOrderHistory({ store }, { orderCount = 214, dayCount = 400 } = {}) {
+/** An onboarded user who imported a history 24 days ago. The default one yields a daily spend of $20. */
+export function seedOrderHistory({ store }, { orderCount = 214, dayCount = 333 } = {}) {
   seedOnboardedUser({ store });
   const endDate = addDaysToDate(store.getState().today, -24);
-  store.setState({ orders: createOrderHistory({ orderCount, dayCount, endDate }) });
+  const orders = createOrderHistory({ orderCount, dayCount, endDate });
+  const historyStatus = 'complete';
+  const dailySpendBasis = findDailySpendBasis({ orders, historyStatus, estimate: null, today: endDate });
+  store.setState({ orders, historyStatus, dailySpendBasis });
+  store.getState().updateProfile({ usual_daily_spend: calculateDailySpend(dailySpendBasis) });
 }
 
 export const BASE_SCENARIOS = {

@@ -31,7 +31,7 @@ const TIMES = [
   '19:38',
   '02:47',
 ];
-const TOTALS = [2780, 3345, 3820, 2415, 4110, 2290, 2965];
+const TOTALS = [2780, 2991, 4174, 2415, 4110, 2290, 2965];
 
 /** Creates `orderCount` orders, spread evenly over the `dayCount` days that end on `endDate`. */
 export function createOrderHistory({ orderCount, dayCount, endDate }) {

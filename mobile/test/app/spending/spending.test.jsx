@@ -22,10 +22,13 @@ test('the monthly chart pages back by six months', async () => {
   expect(screen.getByLabelText(/^February 2026: \$\d+\. .* July 2026: \$\d+$/)).toBeOnTheScreen();
 });
 
-test('the daily spend card states its basis', async () => {
-  await renderSpending('estimate');
+test.each([
+  ['estimate', 'That’s your $9,360 estimate, spread over its 730 days.'],
+  ['history', 'That’s $1,800 of orders, spread over the 90 days up to Dec 15, 2026.'],
+])('the daily spend card states its basis in the %s scenario', async (scenario, expectedText) => {
+  await renderSpending(scenario);
 
-  expect(screen.getByText('That’s your $9,360 estimate, spread over its 730 days.')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('closing a replayed Reveal returns to Your spending', async () => {
