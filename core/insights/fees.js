@@ -15,6 +15,12 @@ import { calculatePercent, sumOrderTotals } from './orderStatistics.js';
  * @property {number} itemizedFoodAmount The remainder of the itemized orders' total.
  */
 
+/** One receipt in a long history is far below 1%, so such a share keeps one significant digit. */
+function calculateFeePercent(amount, total) {
+  const percent = Math.min(100, calculatePercent(amount, total));
+  return percent === 0 && total > 0 ? Number(((amount * 100) / total).toPrecision(1)) : percent;
+}
+
 /** @returns {FeeSummary|null} Null when no order is itemized. */
 export function summarizeFees(orders) {
   const itemizedOrders = orders.filter((order) => order.fees !== null || order.tips !== null);
@@ -29,10 +35,10 @@ export function summarizeFees(orders) {
     fees,
     tips,
     amount,
-    percent: Math.min(100, calculatePercent(amount, sumOrderTotals(orders))),
+    percent: calculateFeePercent(amount, sumOrderTotals(orders)),
     isLowerBound: orders.some((order) => order.fees === null),
     itemizedCount: itemizedOrders.length,
-    itemizedPercent: Math.min(100, calculatePercent(amount, itemizedTotal)),
+    itemizedPercent: calculateFeePercent(amount, itemizedTotal),
     itemizedFoodAmount: Math.max(0, itemizedTotal - amount),
   };
 }

@@ -2,6 +2,7 @@
 import { groupByKey, memoizeFunction } from '../collections/index.js';
 import { formatDate, getMonth } from '../dates/index.js';
 import { formatAmountInput, parseAmount } from '../money/index.js';
+import { sortNewestFirst } from '../orders/index.js';
 import { foldText } from '../text/index.js';
 import { sumOrderTotals } from './orderStatistics.js';
 
@@ -11,27 +12,21 @@ function normalizeSearchText(text) {
   return foldText(text).replace(/['’]/g, '');
 }
 
-function compareNewestFirst(first, second) {
-  if (first.sortKey === second.sortKey) return 0;
-  return first.sortKey < second.sortKey ? 1 : -1;
-}
-
 /** Builds the input of searchOrders: newest first, with undated orders last. */
 export function buildOrderIndex(orders, currency) {
   const normalizeCachedText = memoizeFunction(normalizeSearchText);
   const formatMonth = memoizeFunction((month) => formatDate(month, 'month'));
 
-  const entries = orders.map((order) => {
+  const entries = sortNewestFirst(orders).map((order) => {
     const title = order.date === null ? UNDATED_TITLE : formatMonth(getMonth(order.date));
     const words = [order.restaurant ?? '', order.cuisine ?? '', title].map(normalizeCachedText).join(' ');
     return {
       order,
       title,
       searchText: `${words} ${formatAmountInput(order.total, currency)}`,
-      sortKey: `${order.date ?? ''} ${order.time ?? ''}`,
     };
   });
-  return { entries: entries.sort(compareNewestFirst), currency };
+  return { entries, currency };
 }
 
 /**

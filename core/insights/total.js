@@ -14,13 +14,17 @@ const MIN_ROUNDED_MAJOR_UNITS = 1000;
  * @property {{total: number, orderCount: number}|null} estimated Null when the estimate does not count.
  */
 
+export function hasImportedOrder(orders) {
+  return orders.some(({ source }) => IMPORTED_SOURCES.includes(source));
+}
+
 /**
  * Imported orders replace `estimate`. Orders that were only logged, by hand or by a check-in, add to it.
  *
  * @returns {TotalSummary}
  */
 export function summarizeTotal(orders, estimate) {
-  const isEstimated = estimate !== null && !orders.some(({ source }) => IMPORTED_SOURCES.includes(source));
+  const isEstimated = estimate !== null && !hasImportedOrder(orders);
   const estimated = isEstimated
     ? { total: calculateEstimateTotal(estimate), orderCount: calculateEstimateOrderCount(estimate) }
     : null;

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen.js';
+import { callAction } from '../support/controlPhone.js';
 import { enterText, pressControl } from '../support/openApp.js';
 
 const NEXT_BUTTON_PATTERN = /^(Where did it go|What could it have bought|Show my habits|Meet my character)/;
@@ -37,13 +38,6 @@ function captureRevealPage(name, { scenario, pageNumber, prepare }) {
   });
 }
 
-function callAction(page, actionName, argument) {
-  return page.evaluate(
-    ([name, value]) => globalThis.doughkeep.store.getState()[name](value),
-    [actionName, argument],
-  );
-}
-
 async function enterEstimate(page, [ordersPerWeek, averageOrder, years]) {
   await enterText(page, 'Orders a week', ordersPerWeek);
   await enterText(page, 'Average order', averageOrder);
@@ -65,10 +59,9 @@ captureScreen('reveal-estimate-errors', {
   },
 });
 
-captureScreen('reveal-estimate-for-check-in', {
+captureScreen('reveal-estimate-daily-spend', {
   scenario: 'large-spending',
   route: 'Estimate',
-  params: { isForCheckIn: true },
   prepare: (page) => enterEstimate(page, ['7', '450.000', '2,5']),
 });
 

@@ -1,4 +1,4 @@
-import { calculateLifetimeMoneyKept, findCheckIn } from '@doughkeep/core/checkIns';
+import { calculateBestStreak, calculateLifetimeMoneyKept, findCheckIn } from '@doughkeep/core/checkIns';
 import { useAppStore } from '@/context/StoreContext';
 import { selectPromptDates, selectUndoableOrder } from '@/store/habit/selectors';
 
@@ -17,4 +17,8 @@ export function useUndoableOrder() {
 
 export function useLifetimeMoneyKept() {
   return useAppStore((state) => calculateLifetimeMoneyKept(state.checkIns, state.today));
+}
+
+export function useBestStreak() {
+  return useAppStore((state) => calculateBestStreak(state.checkIns, state.today));
 }

@@ -26,6 +26,10 @@ test('summarizeFees returns a lower bound and the itemized share when some fees 
   );
 });
 
+test('summarizeFees does not round the share of one receipt in a long history to 0', () => {
+  assert.equal(summarizeFees([RECEIPT, createOrder({ total: 9000_00 })]).percent, 0.1);
+});
+
 test('summarizeFees returns a lower bound when only the tip is known', () => {
   assert.equal(summarizeFees([createOrder({ tips: 3_00 })]).isLowerBound, true);
 });

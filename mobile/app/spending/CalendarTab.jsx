@@ -8,7 +8,7 @@ import { EqualRow } from '@/components/Layout';
 import { RowCard } from '@/components/RowCard';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
 import { useAppStore } from '@/context/StoreContext';
-import { useLifetimeStatistics } from '@/hooks/useLifetimeStatistics';
+import { useBestStreak, useLifetimeMoneyKept } from '@/hooks/useCheckIns';
 import { useMoney } from '@/hooks/useMoney';
 import { CheckInCalendar } from './CheckInCalendar';
 import { StatTile } from './StatTile';
@@ -19,7 +19,8 @@ export function CalendarTab() {
   const navigation = useNavigation();
   const checkIns = useAppStore((state) => state.checkIns);
   const today = useAppStore((state) => state.today);
-  const { bestStreak, moneyKept } = useLifetimeStatistics();
+  const bestStreak = useBestStreak();
+  const moneyKept = useLifetimeMoneyKept();
   const { formatAmount } = useMoney();
 
   return (
@@ -28,7 +29,7 @@ export function CalendarTab() {
         <RowCard
           background="tintGreen"
           illustration={seedling}
-          title="Make your first check-in"
+          title="Start your streak"
           subtitle="Clean days turn green here."
           onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
         />

@@ -13,7 +13,7 @@ import { LegendRow } from './LegendRow';
 
 const DAY_STYLES = {
   clean: { background: 'primary', color: 'onPrimary', label: 'clean day' },
-  ordered: { background: 'tintRed', color: 'danger', label: 'ordered' },
+  ordered: { background: 'danger', color: 'background', label: 'ordered' },
   unanswered: { background: 'surface', color: 'text', label: 'no check-in' },
   future: { background: 'background', color: 'textMuted', label: 'still to come' },
 };
@@ -28,6 +28,7 @@ function CalendarDay({ date, status, isToday }) {
       aria-label={`${formatDate(date, 'long')}: ${label}`}
       style={[
         styles.day,
+        status === 'ordered' && styles.orderDay,
         { backgroundColor: colors[background], borderColor: colors[isToday ? 'text' : background] },
       ]}
     >
@@ -78,4 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.pill,
   },
+  // The shape distinguishes it from a clean day for users who confuse red and green.
+  orderDay: { borderRadius: 8 },
 });

@@ -13,8 +13,9 @@ import { useMoney } from '@/hooks/useMoney';
 
 function describeBasis(basis, formatAmount) {
   const daysText = formatCount(Math.round(basis.day_count), 'day');
-  if (basis.source === 'estimate')
+  if (basis.source === 'estimate') {
     return `That’s your ${formatAmount(basis.total)} estimate, spread over its ${daysText}.`;
+  }
   const dateText = formatDate(basis.calculated_on, 'shortWithYear');
   return `That’s ${formatAmount(basis.total)} of orders, spread over the ${daysText} up to ${dateText}.`;
 }
@@ -57,7 +58,7 @@ export function DailySpendCard() {
           label="Estimate it"
           variant="tonal"
           isCompact
-          onPress={() => navigation.navigate('Estimate', { isForCheckIn: true })}
+          onPress={() => navigation.navigate('Estimate')}
         />
       )}
     </Card>

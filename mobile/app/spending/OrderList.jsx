@@ -1,13 +1,13 @@
 import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
 import { memo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { OrderRow } from '@/app/orders/OrderRow';
 import { AppText, Heading } from '@/components/AppText';
 import { Row } from '@/components/Layout';
 import { StateMessage } from '@/components/StateMessage';
 import { getTint, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useMoney } from '@/hooks/useMoney';
-import { OrderRow } from '../orders/OrderRow';
 
 function MonthHeader({ title, total }) {
   const { colors } = useTheme();

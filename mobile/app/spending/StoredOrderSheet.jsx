@@ -1,7 +1,7 @@
+import { OrderSheet } from '@/app/orders/OrderSheet';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/ToastHost';
 import { useAppStore } from '@/context/StoreContext';
-import { OrderSheet } from '../orders/OrderSheet';
 
 /** Edits or deletes a stored order. Neither changes a check-in, so a check-in order keeps its date. */
 export function StoredOrderSheet({ order, onClose }) {

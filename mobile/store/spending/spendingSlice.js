@@ -23,11 +23,12 @@ export const spendingSlice = {
 
   createActions({ set, get, services }) {
     const getToday = () => toLocalDate(services.clock.getNow());
+    const findBasis = (changes) => findDailySpendBasis({ ...get(), ...changes, today: getToday() });
 
     /** Stores `changes` and the daily spend that follows from them in one transaction. */
     function setWithDailySpend(changes) {
-      const { orders, estimate, historyStatus, checkIns, profile } = { ...get(), ...changes };
-      const dailySpendBasis = findDailySpendBasis({ orders, estimate, historyStatus, today: getToday() });
+      const { checkIns, profile } = get();
+      const dailySpendBasis = findBasis(changes);
       // Once check-ins have begun, an import that yields no figure must not interrupt them.
       if (dailySpendBasis === null && checkIns.length > 0) {
         set(changes);
@@ -42,7 +43,11 @@ export const spendingSlice = {
 
     return {
       saveEstimate(estimate) {
-        setWithDailySpend({ estimate });
+        // While the orders take precedence, an estimate must not move their 90-day window.
+        const isUnused =
+          get().dailySpendBasis?.source === 'orders' && findBasis({ estimate }).source === 'orders';
+        if (isUnused) set({ estimate });
+        else setWithDailySpend({ estimate });
       },
 
       /** Runs after each confirmed import, which invalidates an earlier whole-history answer. */

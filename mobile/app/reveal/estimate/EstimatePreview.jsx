@@ -13,12 +13,12 @@ import { useIsShortWindow } from '../useIsShortWindow';
 // The card does not scroll, so larger text would leave no room for a field above the keyboard.
 const MAX_FONT_SCALE = 1.2;
 
-/** The live result: the total, or the daily spend when a check-in needs it. */
-export function EstimatePreview({ estimate, isForCheckIn }) {
+/** The live result: the total or the daily spend. */
+export function EstimatePreview({ estimate, isForDailySpend }) {
   const { currency, formatRoundedAmount } = useMoney();
   const formatSum = useSumFormatter();
   const isShortWindow = useIsShortWindow();
-  const calculateResult = isForCheckIn ? calculateEstimatedDailySpend : calculateEstimateTotal;
+  const calculateResult = isForDailySpend ? calculateEstimatedDailySpend : calculateEstimateTotal;
 
   return (
     <Card
@@ -32,7 +32,7 @@ export function EstimatePreview({ estimate, isForCheckIn }) {
         align="center"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {isForCheckIn ? 'A day without delivery keeps' : 'You’ve spent about'}
+        {isForDailySpend ? 'A day without delivery keeps' : 'You’ve spent about'}
       </AppText>
       <Figure size={isShortWindow ? 28 : 52} color="brand" align="center">
         {estimate ? formatSum(calculateResult(estimate)) : `${CURRENCIES[currency].symbol}???`}

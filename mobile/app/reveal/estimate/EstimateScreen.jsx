@@ -1,16 +1,20 @@
+import { hasImportedOrder } from '@doughkeep/core/insights';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { BrandScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { showToast } from '@/components/ToastHost';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useAppStore } from '@/context/StoreContext';
 import { useEstimateForm } from '@/hooks/useEstimateForm';
 import { useOpenReveal } from '@/hooks/useOpenReveal';
 import { EstimateFields } from './EstimateFields';
 import { EstimatePreview } from './EstimatePreview';
 
-/** Saving leads to the Reveal, or back to the previous screen with the route param `isForCheckIn`. */
-export function EstimateScreen({ navigation, route }) {
-  const isForCheckIn = route.params?.isForCheckIn ?? false;
+/** Saving leads to the Reveal. Once imported orders supply the total, only the daily spend is estimated. */
+export function EstimateScreen({ navigation }) {
+  const isForDailySpend = useAppStore((state) => hasImportedOrder(state.orders));
+  const isHistoryComplete = useAppStore((state) => state.historyStatus === 'complete');
   const openReveal = useOpenReveal();
   const form = useEstimateForm({ onSaved: handleSaved });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.hasUnsavedChanges, {
@@ -20,9 +24,9 @@ export function EstimateScreen({ navigation, route }) {
 
   function handleSaved() {
     allowLeaving();
-    if (isForCheckIn) {
+    if (isForDailySpend) {
       navigation.goBack();
-      showToast('All set. You can check in now.');
+      showToast('Estimate saved');
     } else {
       openReveal();
     }
@@ -31,13 +35,16 @@ export function EstimateScreen({ navigation, route }) {
   const header = (
     <>
       <ScreenHeader title="Quick estimate" buttonBackground="track" onBack={navigation.goBack} />
-      <EstimatePreview estimate={form.draftEstimate} isForCheckIn={isForCheckIn} />
+      <EstimatePreview estimate={form.draftEstimate} isForDailySpend={isForDailySpend} />
     </>
   );
-  const submitLabel = isForCheckIn ? 'Save estimate' : 'Reveal my total';
+  const submitLabel = isForDailySpend ? 'Save estimate' : 'Reveal my total';
 
   return (
     <BrandScreen header={header} footer={<Button label={submitLabel} onPress={form.submitEstimate} />}>
+      {isHistoryComplete && (
+        <Notice message="Your orders set your daily spend. This stands in when none are recent." />
+      )}
       <EstimateFields form={form} />
       {discardSheet}
     </BrandScreen>

@@ -3,13 +3,13 @@ import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-t
 import moneyWithWings from '@iconify-icons/fluent-emoji-flat/money-with-wings';
 import receipt from '@iconify-icons/fluent-emoji-flat/receipt';
 import { useNavigation } from '@react-navigation/native';
+import { describeItemizedShare } from '@/app/spending/describeSpending';
+import { FeeBreakdown } from '@/app/spending/FeeBreakdown';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { useSumFormatter } from '@/hooks/useSumFormatter';
-import { describeItemizedShare } from '../../spending/describeSpending';
-import { FeeBreakdown } from '../../spending/FeeBreakdown';
 import { useIsShortWindow } from '../useIsShortWindow';
 import { PageHeadline, PageTitle, ScenePage } from './PageLayouts';
 import { SlideIn } from './SlideIn';

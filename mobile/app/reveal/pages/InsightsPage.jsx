@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { InsightTiles } from '@/app/spending/InsightTiles';
 import { AppText, Heading } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IllustrationDisc } from '@/components/Illustration';
@@ -6,7 +7,6 @@ import { Column, Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { getCuisineIllustration } from '@/constants/cuisineIllustrations';
 import { getTint, SPACING } from '@/constants/theme';
-import { InsightTiles } from '../../spending/InsightTiles';
 import { PageTitle } from './PageLayouts';
 import { SlideIn } from './SlideIn';
 

@@ -39,12 +39,8 @@ test('going back with unsaved answers leaves only after the discard is confirmed
   expect(getCurrentRouteName()).toBe('Welcome');
 });
 
-test('with isForCheckIn, saving sets the daily spend and returns without the Reveal', async () => {
-  const { store } = await renderApp({
-    scenario: 'totals-only',
-    route: 'Estimate',
-    params: { isForCheckIn: true },
-  });
+test('beside imported orders, saving sets the daily spend without opening the Reveal', async () => {
+  const { store } = await renderApp({ scenario: 'totals-only', route: 'Estimate' });
 
   await enterEstimate();
   await pressControl('Save estimate');

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { getCurrentRouteName, pressControl, renderApp, setSwitch } from '../../support/renderApp';
+import {
+  applyChange,
+  getCurrentRouteName,
+  pressControl,
+  renderApp,
+  setSwitch,
+} from '../../support/renderApp';
 import { advanceCountUp, enterEstimate } from '../../support/revealSteps';
 
 function renderReveal(scenario) {
@@ -17,9 +23,7 @@ async function renderEstimateCharacter() {
 test('the total states its order count and date range', async () => {
   await renderReveal('history');
 
-  expect(
-    screen.getByLabelText('You’ve spent $6,658 214 orders, Nov 12, 2025 to Dec 15, 2026'),
-  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('You’ve spent $6,658 214 orders, Jan 18 to Dec 15, 2026')).toBeOnTheScreen();
 });
 
 test('the count-up plays a tap on passing the guess and a success haptic at the end', async () => {
@@ -77,7 +81,9 @@ test('Share captures the character card', async () => {
 });
 
 test('closing the Reveal of a history under 90 days leads to the whole-history question', async () => {
-  await renderApp({ scenario: 'short-history', route: 'Estimate' });
+  const { store } = await renderApp({ scenario: 'short-history', route: 'Estimate' });
+  const manualOrders = store.getState().orders.map((order) => ({ ...order, source: 'manual' }));
+  await applyChange(() => store.setState({ orders: manualOrders }));
   await enterEstimate();
   await pressControl('Reveal my total');
 

@@ -77,6 +77,18 @@ test.each([
   },
 );
 
+test.each([
+  [60, 20_00],
+  [120, 12_82],
+])('saveEstimate %i days after an import leaves a daily spend of %i', async (days, expectedAmount) => {
+  const { store, services } = await launchWithImport(LONG_HISTORY_DATES);
+  services.clock.advanceClock({ days });
+
+  store.getState().saveEstimate(ESTIMATE);
+
+  expect(getDailySpend(store)).toBe(expectedAmount);
+});
+
 test('another import invalidates the whole-history answer', async () => {
   const { store } = await launchWithImport(SHORT_HISTORY_DATES);
   store.getState().answerWholeHistory(false);
