@@ -1,8 +1,9 @@
 import { captureScreen } from '../support/captureScreen.js';
+import { callAction, callFake } from '../support/controlPhone.js';
 import { pressControl } from '../support/openApp.js';
 
 function denyNotifications(page) {
-  return page.evaluate(() => globalThis.doughkeep.services.reminders.setPermissionRequestResult('denied'));
+  return callFake(page, 'reminders', 'setPermissionRequestResult', 'denied');
 }
 
 captureScreen('home-streak', { scenario: 'streak' });
@@ -29,8 +30,7 @@ captureScreen('home-large-amounts', { scenario: 'large-savings', now: '2027-09-2
 
 captureScreen('home-estimate-required', {
   scenario: 'onboarded',
-  prepare: (page) =>
-    page.evaluate(() => globalThis.doughkeep.store.getState().updateProfile({ usual_daily_spend: null })),
+  prepare: (page) => callAction(page, 'updateProfile', { usual_daily_spend: null }),
 });
 
 captureScreen('home-milestone', { scenario: 'six-day-streak', prepare: (page) => pressControl(page, 'No') });

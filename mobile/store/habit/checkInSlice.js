@@ -14,7 +14,8 @@ function createCheckInActions({ set, get, services: { clock, ids } }) {
     if (savings === null) return;
 
     const countCleanDays = ({ checkIns }) => calculateStreak(checkIns, toLocalDate(now)).clean_days;
-    const reachedMilestone = findReachedMilestone(countCleanDays(state), countCleanDays(savings));
+    const reachedMilestone =
+      findReachedMilestone(countCleanDays(state), countCleanDays(savings)) ?? state.reachedMilestone;
     set({ ...savings, celebratedDate: date, reachedMilestone });
   }
 
@@ -62,10 +63,10 @@ function createCheckInActions({ set, get, services: { clock, ids } }) {
 }
 
 export const checkInSlice = {
-  schemas: { checkIns: z.array(checkInSchema) },
+  // `reachedMilestone` is saved because the process that handles a reminder's answer can end before Home opens.
+  schemas: { checkIns: z.array(checkInSchema), reachedMilestone: z.int().nullable() },
 
-  // The other fields are feedback on the latest answer. They are in the store so that Home also shows
-  // the feedback when the answer came from a reminder.
+  // `celebratedDate` and `orderUndo` are in the store so that Home also gives feedback on a reminder's answer.
   createInitialState: () => ({ checkIns: [], celebratedDate: null, reachedMilestone: null, orderUndo: null }),
 
   createActions: createCheckInActions,

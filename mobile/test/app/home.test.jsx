@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CONFETTI_DURATION_MS } from '@/components/Confetti';
+import { launchStore } from '../support/launchStore';
 import { applyChange, enterText, getCurrentRouteName, pressControl, renderApp } from '../support/renderApp';
 
 test('"No" plays the success haptic once', async () => {
@@ -18,6 +19,26 @@ test('the seventh clean day opens the milestone screen once', async () => {
   await pressControl('Keep going');
 
   expect(getCurrentRouteName()).toBe('Home');
+});
+
+test('a milestone passed by reminder answers opens its screen on the next launch', async () => {
+  const { services, stopStore } = await launchStore({ scenario: 'six-day-streak' });
+  await services.reminders.answerReminder({ date: '2027-01-08', ordered: false });
+  services.clock.advanceClock({ days: 1 });
+  await services.reminders.answerReminder({ date: '2027-01-09', ordered: false });
+  stopStore();
+
+  await renderApp({ services });
+
+  expect(screen.getByRole('heading', { name: '7 clean days' })).toBeOnTheScreen();
+});
+
+test('the label of the week strip states the status of each date', async () => {
+  await renderApp({ scenario: 'relapse' });
+
+  expect(screen.getByHintText('Opens your calendar')).toHaveAccessibleName(
+    /Wednesday: clean day, Thursday: ordered, Friday: not answered, Saturday: still to come/,
+  );
 });
 
 test('the buttons are enabled for the new date when the app stays open past midnight', async () => {
@@ -56,6 +77,16 @@ test('"Log an order for yesterday" amends the "No" of yesterday', async () => {
   await pressControl('Log an order for yesterday');
 
   expect(store.getState().checkIns.at(-1)).toEqual({ date: '2027-01-07', ordered: true, credited_amount: 0 });
+});
+
+test('the "No" of yesterday can still be amended after today is answered', async () => {
+  await renderApp({ scenario: 'streak' });
+  await pressControl('No');
+
+  await pressControl('Log one for yesterday');
+  await pressControl('Done');
+
+  expect(screen.getByText('1 clean day')).toBeOnTheScreen();
 });
 
 test('"Log an order for yesterday" is disabled during the feedback on a back-filled "No"', async () => {

@@ -68,7 +68,7 @@ export function GoalsScreen({ navigation, route }) {
           onPress={handleAdd}
         />
       )}
-      {!canAddGoalWithPlus && (
+      {hasPlus && !canAddGoal && (
         <AppText variant="caption" color="textMuted" align="center">
           Three at a time. Finish one to add another.
         </AppText>

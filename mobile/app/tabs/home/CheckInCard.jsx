@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Column } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { useAppStore } from '@/context/StoreContext';
 import { useCheckIn } from '@/hooks/useCheckIns';
 import { useMoney } from '@/hooks/useMoney';
@@ -37,31 +37,35 @@ function useCardText(date, checkIn) {
   };
 }
 
-function LogOrderButton({ label, date, isDisabled }) {
+/** The links that amend an answer: that of `date`, and a "No" of the date before while it is yesterday. */
+function LogOrderLinks({ date, isAnswered }) {
+  const previousDate = addDaysToDate(date, -1);
+  const isToday = useAppStore((state) => state.today === date);
+  const canAmendYesterday = useCheckIn(previousDate)?.ordered === false && isToday;
   const logOrder = useAppStore((state) => state.logOrder);
+  // Answering the card below moves a link to where the second press of a double tap would land.
+  const isDisabled = useAppStore((state) => state.celebratedDate === previousDate);
+  if (!isAnswered && !canAmendYesterday) return null;
+
+  const linkProps = { variant: 'link', isCompact: true, isDisabled, style: styles.link };
   return (
-    <Button
-      label={label}
-      variant="link"
-      isCompact
-      isDisabled={isDisabled}
-      style={styles.link}
-      onPress={() => logOrder(date)}
-    />
+    <Row gap={0} wrap style={styles.links}>
+      {isAnswered && <Button label="Log an order" onPress={() => logOrder(date)} {...linkProps} />}
+      {canAmendYesterday && (
+        <Button
+          label={isAnswered ? 'Log one for yesterday' : 'Log an order for yesterday'}
+          onPress={() => logOrder(previousDate)}
+          {...linkProps}
+        />
+      )}
+    </Row>
   );
 }
 
 /** The main question of Home. `date` is today, or yesterday in the first hours after midnight. */
 export function CheckInCard({ date }) {
-  const yesterday = addDaysToDate(
-    useAppStore((state) => state.today),
-    -1,
-  );
   const checkIn = useCheckIn(date);
-  const wasYesterdayClean = useCheckIn(yesterday)?.ordered === false;
   const { title, message } = useCardText(date, checkIn);
-  // Answering the card below moves the link to where the second press of a double tap would land.
-  const isBackfilling = useAppStore((state) => state.celebratedDate === addDaysToDate(date, -1));
 
   return (
     <Card>
@@ -72,14 +76,12 @@ export function CheckInCard({ date }) {
         </AppText>
       </Column>
       <AnswerButtons date={date} />
-      {checkIn && <LogOrderButton label="Log an order" date={date} isDisabled={isBackfilling} />}
-      {!checkIn && wasYesterdayClean && (
-        <LogOrderButton label="Log an order for yesterday" date={yesterday} isDisabled={isBackfilling} />
-      )}
+      <LogOrderLinks date={date} isAnswered={checkIn !== null} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { marginTop: -6, marginBottom: -10 },
+  links: { marginTop: -6, marginBottom: -10 },
+  link: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
 });

@@ -12,10 +12,7 @@ export function EstimateRequiredCard() {
       title="What’s a clean day worth?"
       subtitle="Answer three quick questions, and your daily check-ins can begin."
     >
-      <Button
-        label="Quick estimate"
-        onPress={() => navigation.navigate('Estimate', { isForCheckIn: true })}
-      />
+      <Button label="Quick estimate" onPress={() => navigation.navigate('Estimate')} />
     </RowCard>
   );
 }

@@ -2,6 +2,7 @@ import { calculateProgress, calculateProgressPercentage } from '@doughkeep/core/
 import { formatCount } from '@doughkeep/core/text';
 import bullseye from '@iconify-icons/fluent-emoji-flat/bullseye';
 import { useNavigation } from '@react-navigation/native';
+import { GoalThumbnail } from '@/app/tabs/goals/GoalPicture';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
@@ -9,7 +10,6 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { RowCard } from '@/components/RowCard';
 import { useGoalProjection, useGoals } from '@/hooks/useGoals';
 import { useMoney } from '@/hooks/useMoney';
-import { GoalThumbnail } from '../goals/GoalPicture';
 
 function FirstGoalCard({ goal, onPress }) {
   const { formatAmount } = useMoney();

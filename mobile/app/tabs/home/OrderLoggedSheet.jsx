@@ -1,7 +1,8 @@
-import { AmountField } from '@/components/AmountField';
+import { formatDate } from '@doughkeep/core/dates';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { OrderTotalField } from '@/components/OrderTotalField';
 import { useAppStore } from '@/context/StoreContext';
 import { useGoals } from '@/hooks/useGoals';
 import { useLoggedOrderForm } from '@/hooks/useLoggedOrderForm';
@@ -25,19 +26,11 @@ export function OrderLoggedSheet({ order }) {
   return (
     <BottomSheet title="It happens." footer={footer} hasUnsavedChanges={isDirty} onClose={confirmLoggedOrder}>
       <AppText color="textMuted">
-        Order logged, and your streak starts again.
+        {formatDate(order.date, 'weekday')}’s order is logged, and your streak starts again.
         {firstGoal?.saved > 0 &&
           ` The ${formatAmount(firstGoal.saved)} you’ve put toward “${firstGoal.name}” stays.`}
       </AppText>
-      <AmountField
-        control={control}
-        name="total"
-        label={isDirty ? 'Order total' : 'Order total · your usual, tap to change'}
-        aria-label="Order total"
-        currency={currency}
-        isLarge
-        selectTextOnFocus
-      />
+      <OrderTotalField control={control} currency={currency} isUsualTotal={!isDirty && order.total > 0} />
     </BottomSheet>
   );
 }
