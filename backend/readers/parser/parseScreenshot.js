@@ -4,8 +4,11 @@ import { isOrderList, isOrderReceipt } from './isOrderScreen.js';
 import { parseList } from './list/parseList.js';
 import { isReceipt } from './receipt/isReceipt.js';
 import { parseReceipt } from './receipt/parseReceipt.js';
-import { buildLines } from './text/buildLines.js';
+import { buildLines, listPhrases } from './text/buildLines.js';
 import { removeDecoration } from './text/removeDecoration.js';
+
+// Later stages compare phrases in pairs. A capture of 200 orders has about half as many.
+const MAX_PHRASE_COUNT = 2500;
 
 function readDrafts(lines, imageWidth) {
   if (isReceipt(lines)) return isOrderReceipt(lines) ? [parseReceipt(lines, imageWidth)] : [];
@@ -21,7 +24,8 @@ function readDrafts(lines, imageWidth) {
  */
 export function parseScreenshot({ width, height, textBoxes }, context) {
   const lines = buildLines(textBoxes, context.currency);
-  if (lines.length === 0) return { orders: [], failureCode: 'unreadable' };
+  const phraseCount = listPhrases(lines).length;
+  if (phraseCount === 0 || phraseCount > MAX_PHRASE_COUNT) return { orders: [], failureCode: 'unreadable' };
 
   const drafts = readDrafts(removeDecoration(lines, { width, height }), width);
   return { orders: buildOrders(drafts, context), failureCode: drafts.length === 0 ? 'not_orders' : null };

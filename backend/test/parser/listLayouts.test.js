@@ -253,6 +253,7 @@ describe('parseScreenshot on list layouts', () => {
     'Ruby Tuesday',
     'Total Wings',
     'Pho 88',
+    'Subway #20417',
     'May 5 Cantina',
     '4 July Cafe',
     'Delivered Fresh',
@@ -270,4 +271,26 @@ describe('parseScreenshot on list layouts', () => {
       assert.deepEqual(readFields(screen, ['restaurant', 'date', 'total'])[1], [name, '2026-12-02', 1800]);
     });
   }
+
+  test('reads rows that print their date twice', () => {
+    const screen = `
+      *Blue Door          Delivered on Dec 9
+      $21.50
+      Ordered on Dec 9
+
+      *Saffron            Delivered on Dec 2
+      $18.00
+      Ordered on Dec 2`;
+    assert.deepEqual(readFields(screen, ['date', 'total', 'warnings']), [
+      ['2026-12-09', 2150, []],
+      ['2026-12-02', 1800, []],
+    ]);
+  });
+
+  test('ignores the text of a logo', () => {
+    const screen = `
+      *BLU   Blue Door
+             Dec 9 · $21.50 · Delivered`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
 });

@@ -179,4 +179,12 @@ describe('parseScreenshot warnings on lists', () => {
       Dec 1 · Delivered`;
     assert.deepEqual(readFields(screen, ['warnings']), [[[]], [['low_confidence']], [[]]]);
   });
+
+  test('flags a row with two different days', () => {
+    const screen = `
+      *Blue Door            $21.50
+      Dec 9 · Delivered
+      Dec 2`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[['low_confidence']]]);
+  });
 });

@@ -76,6 +76,11 @@ describe('parseScreenshot on screens without orders', () => {
     assert.deepEqual(parseScreenText(''), { orders: [], failureCode: 'unreadable' });
   });
 
+  test('returns unreadable above 2,500 phrases', () => {
+    const screen = `${'ab · '.repeat(51)}\n`.repeat(50);
+    assert.equal(parseScreenText(screen).failureCode, 'unreadable');
+  });
+
   test('reads a list under a floating cart button', () => {
     const screen = `
       *Taco Loco

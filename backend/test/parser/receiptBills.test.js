@@ -171,4 +171,16 @@ describe('parseScreenshot on the bill of a receipt', () => {
       [[15000, 'INR', []]],
     );
   });
+
+  test('reads a total with an unknown label when it equals the sum', () => {
+    const screen = `
+      *Blue Door
+      Dec 9, 2026
+      Subtotal              $20.00
+      Minimum order fee     $2.00
+      Member savings        -$1.00
+      Couriertip            $3.00
+      Bottom line           $24.00`;
+    assert.deepEqual(readFields(screen, ['total', 'fees', 'tips', 'warnings']), [[2400, 200, 300, []]]);
+  });
 });

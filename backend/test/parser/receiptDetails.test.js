@@ -121,4 +121,20 @@ describe('parseScreenshot on the details of a receipt', () => {
       ['Blue Door', '2026-12-09', null, ['missing_total']],
     ]);
   });
+
+  test('reads a name inside a sentence', () => {
+    const screen = `
+      Your order from Blue Door has been delivered
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('does not take the last line of a wrapped name for a label', () => {
+    const screen = `
+      *The Old Harbor Fish and Oyster
+      *Restaurant
+      Mill Road
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['The Old Harbor Fish and Oyster Restaurant']]);
+  });
 });

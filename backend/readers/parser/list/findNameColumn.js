@@ -6,6 +6,9 @@ import { hasClearDay, hasPrice, isInteger, isPossibleName } from '../text/phrase
 // Relative to the screen's median. Beyond it, heavier text is a title and no likelier to be a name.
 const MAX_RELATIVE_PROMINENCE = 1.9;
 
+// A style that recurs in every row occurs among the first candidates.
+const MAX_SAMPLE_COUNT = 80;
+
 // Factors of a column's score. Each marks something that is more typical of buttons than of names.
 const REPEATED_TEXT_FACTOR = 0.72;
 const RIGHT_HALF_FACTOR = 0.85;
@@ -45,7 +48,7 @@ export function findNameColumn(phrases, imageWidth) {
   const maxProminence = MAX_RELATIVE_PROMINENCE * calculateMedian(phrases.map(getProminence));
 
   const columns = ALIGNMENTS.flatMap((alignment) =>
-    candidates.map((sample) => buildColumn(sample, candidates, alignment)),
+    candidates.slice(0, MAX_SAMPLE_COUNT).map((sample) => buildColumn(sample, candidates, alignment)),
   );
   const { members, alignment } = findBest(columns, (column) => {
     const prominence = Math.min(maxProminence, calculateMedian(column.members.map(getProminence)));

@@ -1,4 +1,5 @@
 /** The rows of a list are alike, so a row that differs from most of the others is doubtful. */
+import { listPhrases } from '../text/buildLines.js';
 import { isPricedInWholeUnits } from '../text/findPrices.js';
 import { findReadingWarnings } from '../text/findReadingWarnings.js';
 import { hasClearDay } from '../text/phraseQueries.js';
@@ -45,7 +46,7 @@ function mayHideStatus(row, rows) {
   );
 }
 
-function hasRivalAmount({ total, otherAmounts }) {
+function hasCompetingAmount({ total, otherAmounts }) {
   return otherAmounts.some(
     ({ rank, price }) => rank === total?.rank && price.hasMarker === total.price.hasMarker,
   );
@@ -60,14 +61,25 @@ function hasDoubtfulDate(row, rows) {
   return (row.datePhrase && isEmbedded) || (row.timePhrase && lacksMeridiem);
 }
 
+/** Tests for two days or two statuses, one of which may belong to a neighbor. */
+function hasConflictingFields({ lines, isPartlyRefunded }) {
+  if (isPartlyRefunded) return false;
+  const phrases = listPhrases(lines);
+  const days = phrases.filter(hasClearDay).map(({ printedDate }) => printedDate.day);
+  return [days, phrases.map(({ status }) => status)].some(
+    (values) => new Set(values.filter(Boolean)).size > 1,
+  );
+}
+
 /** @param {import('./readRow.js').Row} row One of `rows`. */
 export function findRowWarnings(row, rows) {
   const warnings = findReadingWarnings([row.namePhrase, row.datePhrase, row.timePhrase, row.total?.phrase]);
   const isAtEdge = EDGE_INDEXES.some((index) => row === rows.at(index));
   if ((isAtEdge && lacksUsualField(row, rows)) || mayHideStatus(row, rows)) warnings.push('cut_off');
   if (hasUnknownStatus(row, rows)) warnings.push(isAtEdge ? 'cut_off' : 'low_confidence');
-  if (hasMalformedTotal(row, rows) || !row.isBoundaryCertain) warnings.push('low_confidence');
-  if (hasRivalAmount(row) || row.isPartlyRefunded) warnings.push('ambiguous_total');
+  if (hasMalformedTotal(row, rows)) warnings.push('low_confidence');
+  if (hasConflictingFields(row) || !row.isBoundaryCertain) warnings.push('low_confidence');
+  if (hasCompetingAmount(row) || row.isPartlyRefunded) warnings.push('ambiguous_total');
   if (hasDoubtfulDate(row, rows)) warnings.push('ambiguous_date');
   return warnings;
 }

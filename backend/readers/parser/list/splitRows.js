@@ -12,6 +12,9 @@ import { hasName } from './markNames.js';
 // Most rows start with the name and end with a button, so those gaps count as wider than they are.
 const BOUNDARY_BIAS = 1.35;
 
+// Above 1, because a cut-off row adds a field without adding a name.
+const MAX_FIELDS_PER_ORDER = 1.5;
+
 // As fractions of the usual gap between rows.
 const MAX_TIGHT_GAP = 0.4;
 const MIN_WIDE_GAP = 0.9;
@@ -27,6 +30,17 @@ function listFields(line) {
     labelledTotal: ranks.includes(RANKS.labelled),
   };
   return Object.keys(fields).filter((field) => fields[field]);
+}
+
+/** Lists each line's fields, without those that every order prints twice, such as two dates. */
+function listUniqueFields(lines) {
+  const fieldsByLine = lines.map(listFields);
+  const countField = (field) => fieldsByLine.filter((fields) => fields.includes(field)).length;
+  const totalCount = countField('labelledTotal') || countField('plainTotal');
+  const orderCount = Math.max(1, countField('name'), Math.min(totalCount, countField('day')));
+  return fieldsByLine.map((fields) =>
+    fields.filter((field) => countField(field) < orderCount * MAX_FIELDS_PER_ORDER),
+  );
 }
 
 function measureBiasedGap(upper, lower) {
@@ -55,12 +69,11 @@ function canMerge(upperFields, lowerFields, relativeGap) {
   // Tight lines may repeat one field: the dates of ordering and of delivery, or an old and a new price.
   if (relativeGap <= MAX_TIGHT_GAP) return sharedFieldCount <= 1;
   if (relativeGap < MIN_WIDE_GAP) return sharedFieldCount === 0;
-  // A wide gap parts a row from a banner or a cut-off row, unless it lies between a name and its details.
+  // A wide gap separates a row from a banner or a cut-off row, unless it lies between a name and its details.
   return sharedFieldCount === 0 && upperFields.includes('name') && lowerFields.length > 0;
 }
 
-function mergeLines(lines, measureGap) {
-  const fieldsByLine = lines.map(listFields);
+function mergeLines(lines, fieldsByLine, measureGap) {
   const gaps = lines.slice(1).map((line, index) => measureGap(lines[index], line));
   const rowGap = estimateRowGap(fieldsByLine, gaps);
   const rows = lines.map((line, index) => ({ lines: [line], fields: fieldsByLine[index] }));
@@ -89,7 +102,8 @@ function startsWithWholeRow(rows) {
  * @returns {{rows: import('../text/buildLines.js').Line[][], isCertain: boolean}}
  */
 export function splitRows(lines) {
-  const splits = [getGap, measureBiasedGap].map((measureGap) => mergeLines(lines, measureGap));
+  const fieldsByLine = listUniqueFields(lines);
+  const splits = [getGap, measureBiasedGap].map((measureGap) => mergeLines(lines, fieldsByLine, measureGap));
   const [plainFields, biasedFields] = splits.map((rows) => rows.map(({ fields }) => fields));
   const certainRows = isDeepStrictEqual(plainFields, biasedFields)
     ? splits[0]

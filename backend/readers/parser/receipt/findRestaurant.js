@@ -11,6 +11,7 @@ const MAX_LABEL_GAP = 1.8;
 // A label further into the text than this is part of a sentence about something else.
 const MAX_LABEL_OFFSET = 36;
 const MAX_NAME_WORD_COUNT = 8;
+const NON_NAME_KINDS = ['personLabel', 'greeting', 'receiptHeading', 'serviceName', 'action'];
 
 // Factors of an unlabelled candidate's prominence.
 const CUISINE_FACTOR = 1.3;
@@ -22,8 +23,7 @@ function isCandidate(phrase) {
     phrase.freeWordCount <= MAX_NAME_WORD_COUNT &&
     !hasClearDay(phrase) &&
     phrase.status === null &&
-    !hasTerm(phrase.text, 'personLabel') &&
-    !hasTerm(phrase.text, 'greeting') &&
+    !NON_NAME_KINDS.some((kind) => hasTerm(phrase.text, kind)) &&
     !/[?!]$/.test(phrase.text)
   );
 }
@@ -36,17 +36,25 @@ function findValueOfLabel(label, phrases) {
   });
 }
 
+/** Cuts "Blue Door has been delivered" before its verb. A capitalized verb is part of the name. */
+function removePredicate(text) {
+  const verb = findTerm(text, 'verb');
+  return verb && /\p{Ll}/u.test(text[verb.start]) ? text.slice(0, verb.start) : text;
+}
+
 /** Reads "Restaurant: X" and "Your order from X", with X in the same phrase, beside it or below it. */
 function findLabelledName(phrase, phrases) {
   const term = findTerm(phrase.text, 'restaurantLabel');
   if (!term || term.start > MAX_LABEL_OFFSET || hasPrice(phrase)) return undefined;
-  const remainder = phrase.text.slice(term.end);
-  const isSingleWord = !phrase.text.slice(term.start, term.end).includes(' ');
+  const remainder = phrase.text.slice(term.end).trim();
   // One word, such as "Restaurant", is often part of a name or of another label.
+  const isCertainLabel = phrase.text.slice(term.start, term.end).includes(' ') || remainder.startsWith(':');
+
   if (/[\p{L}\d]/u.test(remainder)) {
-    return !isSingleWord || remainder.trim().startsWith(':') ? { ...phrase, text: remainder } : undefined;
+    const text = removePredicate(remainder);
+    return isCertainLabel && !hasTerm(text, 'greeting') ? { ...phrase, text } : undefined;
   }
-  const value = isSingleWord && phrase.freeWordCount > 0 ? undefined : findValueOfLabel(phrase, phrases);
+  const value = isCertainLabel || phrase.freeWordCount === 0 ? findValueOfLabel(phrase, phrases) : undefined;
   return value && isCandidate(value) ? value : undefined;
 }
 
@@ -93,14 +101,15 @@ export function findRestaurant(lines, imageWidth) {
   const unpricedPhrases = listPhrases(lines.filter((line) => !line.phrases.some(hasPrice)));
   const findParts = (phrase) =>
     findNameParts(phrase, unpricedPhrases, estimateColumnWidth([phrase], imageWidth));
-  const labelledName = phrases.map((phrase) => findLabelledName(phrase, phrases)).find(Boolean);
-  if (labelledName) return joinNameParts(findParts(labelledName));
+  const names = phrases.filter(isCandidate).map(findParts);
+  const findWholeName = (phrase) => names.find((parts) => parts.includes(phrase));
 
-  // The most prominent phrase may be any line of a wrapped name.
-  const prominentName = findProminentName(lines, phrases);
-  const parts = phrases
-    .filter(isCandidate)
-    .map(findParts)
-    .find((name) => name.includes(prominentName));
+  // A wrapped name may end in a line that reads "Restaurant".
+  const continuations = new Set(names.flatMap((parts) => parts.slice(1)));
+  const labelledName = phrases
+    .filter((phrase) => !continuations.has(phrase) || phrase.text.includes(' '))
+    .map((phrase) => findLabelledName(phrase, phrases))
+    .find(Boolean);
+  const parts = labelledName ? findParts(labelledName) : findWholeName(findProminentName(lines, phrases));
   return parts ? joinNameParts(parts) : null;
 }

@@ -26,8 +26,9 @@ export function isReceipt(lines) {
   );
   const labels = new Set(entries.map(({ labelPhrase }) => labelPhrase.label));
   const kinds = new Set(entries.map(({ kind }) => kind));
-  const hasRepeatedLabel = labels.size < entries.length;
-  if (kinds.size > 1) return !hasRepeatedLabel || countDatedAmounts(lines) <= 1;
+  // A receipt may date a later tip or refund, but then it repeats no label.
+  const maxDatedAmountCount = labels.size < entries.length ? 1 : 2;
+  if (kinds.size > 1) return countDatedAmounts(lines) <= maxDatedAmountCount;
   const dayCount = listPhrases(lines).filter(hasClearDay).length;
   return entries.length === 1 && dayCount <= 1 && !isCertainCharge(entries[0]);
 }

@@ -10,8 +10,11 @@ const SUM_TOLERANCE = 1;
 // A line with more prices is a row of a tax table, whose last column includes tax.
 const MAX_LINE_PRICE_COUNT = 3;
 
-function getSignedAmount({ kind, amount }) {
-  return kind === 'discount' ? -Math.abs(amount) : amount;
+function sumLines(foodAmount, charges) {
+  return (
+    foodAmount +
+    sumAmounts(charges.map(({ kind, amount }) => (kind === 'discount' ? -Math.abs(amount) : amount)))
+  );
 }
 
 function getAmountBeforeTax({ prices, amount }) {
@@ -33,7 +36,7 @@ function getTolerance({ amount, prices }) {
 
 /** A tax line may be included in the prices above it, so the sum may match with or without it. */
 function matchesSum({ total, charges }, foodAmount) {
-  const sum = foodAmount + sumAmounts(charges.map(getSignedAmount));
+  const sum = sumLines(foodAmount, charges);
   const sums = [sum, sum - (sumKind(charges, 'tax') ?? 0)];
   return sums.some((amount) => Math.abs(amount - total.amount) <= getTolerance(total));
 }
@@ -58,14 +61,34 @@ function hasLateAdjustment(entries, { total, charges }) {
   );
 }
 
-function findTotalWarnings(entries, reading, foodAmount) {
-  const { total, charges } = reading;
-  const warnings = hasLateAdjustment(entries, reading) ? ['ambiguous_total'] : [];
+function findTotalWarnings(entries, selection, foodAmount) {
+  const { total, charges } = selection;
+  const warnings = hasLateAdjustment(entries, selection) ? ['ambiguous_total'] : [];
   // A matching sum confirms every digit, however poorly it was recognized.
-  if (foodAmount !== null && matchesSum(reading, foodAmount)) return warnings;
+  if (foodAmount !== null && matchesSum(selection, foodAmount)) return warnings;
   if (foodAmount !== null) warnings.push('sum_mismatch');
   else if (charges.length > 0) warnings.push('cut_off');
   return [...warnings, ...findReadingWarnings([total.valuePhrase])];
+}
+
+/** Prefers a total that matches the sum, and among those a labelled one. */
+function selectTotal(totals, foodAmount) {
+  const isLabelled = ({ total }) => total.kind === 'total';
+  const matchingTotals = totals.filter(
+    (candidate) => foodAmount !== null && matchesSum(candidate, foodAmount),
+  );
+  return (
+    matchingTotals.findLast(isLabelled) ??
+    matchingTotals[0] ??
+    totals.findLast(isLabelled) ??
+    totals.find(({ total }) => total.kind === 'paymentMethod' || total.amount >= foodAmount)
+  );
+}
+
+/** Without a subtotal or a charge, the visible items may be only some of the order. */
+function findFoodAmount({ subtotal, items, charges }) {
+  if (subtotal) return subtotal.amount;
+  return items.length > 0 && charges.length > 0 ? sumAmounts(items.map(({ amount }) => amount)) : null;
 }
 
 /**
@@ -74,24 +97,21 @@ function findTotalWarnings(entries, reading, foodAmount) {
  */
 export function readBill(lines) {
   const entries = readEntries(lines);
-  const { items, subtotal, charges: allCharges, totals } = splitBill(entries);
-  const foodAmount =
-    subtotal?.amount ?? (items.length > 0 ? sumAmounts(items.map(({ amount }) => amount)) : null);
-  const reading =
-    totals.findLast((candidate) => matchesSum(candidate, foodAmount)) ??
-    totals.findLast(({ total }) => total.labelPhrase) ??
-    totals[0];
-  const charges = reading?.charges ?? allCharges;
-  const lineSum = subtotal ? subtotal.amount + sumAmounts(charges.map(getSignedAmount)) : null;
-  const prices = [...entries, reading?.total].flatMap((entry) => entry?.prices ?? []);
+  const bill = splitBill(entries);
+  const foodAmount = findFoodAmount(bill);
+  const selection = selectTotal(bill.totals, foodAmount);
+  const { charges } = selection ?? bill;
+  const lineSum = bill.subtotal ? sumLines(foodAmount, charges) : null;
+  // The total comes last, so that its marker wins.
+  const prices = [...entries, selection?.total].flatMap((entry) => entry?.prices ?? []);
 
-  const warnings = reading ? findTotalWarnings(entries, reading, foodAmount) : [];
-  if (!reading && subtotal) warnings.push('ambiguous_total');
+  const warnings = selection ? findTotalWarnings(entries, selection, foodAmount) : [];
+  if (!selection && lineSum !== null) warnings.push('ambiguous_total');
   if (charges.some(isAmbiguousFee)) warnings.push('ambiguous_fees');
   return {
-    itemNames: items.map(({ labelPhrase }) => labelPhrase.label),
+    itemNames: bill.items.map(({ labelPhrase }) => labelPhrase.label),
     currency: prices.findLast(({ hasMarker }) => hasMarker)?.currency ?? null,
-    total: reading ? Math.abs(reading.total.amount) : lineSum,
+    total: selection ? Math.abs(selection.total.amount) : lineSum,
     foodAmount,
     fees: sumKind(charges, 'fee'),
     tips: sumKind(charges, 'tip'),

@@ -1,7 +1,7 @@
 import { findBest, getHeight, getMiddle } from '../geometry.js';
 import { classifyLabel } from '../text/classifyLabel.js';
 import { hasPrice } from '../text/phraseQueries.js';
-import { findTerm, isOnlyTerm } from '../vocabulary/index.js';
+import { findTerm, hasTerm, isOnlyTerm } from '../vocabulary/index.js';
 
 /**
  * One line of a bill.
@@ -43,6 +43,14 @@ function findNearbyLabel(valuePhrase, neighborLines) {
   return findBest(labels, (phrase) => -measureDistance(phrase));
 }
 
+/** "You saved $2.00" only informs, but "Savings -$2.00" is deducted and "Minimum order fee" is charged. */
+function classifyEntry(labelPhrase, amount) {
+  const kind = classifyLabel(labelPhrase);
+  if (kind !== 'promotion') return kind;
+  if (amount < 0) return 'discount';
+  return !hasPrice(labelPhrase) && hasTerm(labelPhrase.label, 'fee') ? 'fee' : kind;
+}
+
 function readEntry(line, neighborLines) {
   const prices = isWaived(line) ? [] : line.phrases.flatMap((phrase) => phrase.prices);
   const valuePhrase = prices.length > 0 ? line.phrases.findLast(hasPrice) : line.phrases.at(-1);
@@ -50,9 +58,7 @@ function readEntry(line, neighborLines) {
   const labelPhrase =
     labels.findLast(classifyLabel) ?? labels[0] ?? findNearbyLabel(valuePhrase, neighborLines);
   const amount = prices.at(-1)?.amount ?? 0;
-  const labelKind = labelPhrase ? classifyLabel(labelPhrase) : null;
-  // "Savings $2.00" only informs, while "Savings -$2.00" is deducted.
-  const kind = labelKind === 'promotion' && amount < 0 ? 'discount' : labelKind;
+  const kind = labelPhrase ? classifyEntry(labelPhrase, amount) : null;
   return { kind, labelPhrase, valuePhrase, prices, amount };
 }
 

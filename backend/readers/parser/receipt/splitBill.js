@@ -20,9 +20,9 @@ function isItem({ kind, labelPhrase }) {
   return labelPhrase?.freeWordCount > 0 && (kind === null || kind === 'tip');
 }
 
-/** An amount without a label, below the charges, is their total. */
-function isTotal(entry, index, startIndex) {
-  return entry.kind === 'total' || (index > startIndex && !entry.labelPhrase);
+/** Below the charges, the total may be a payment, or have an unknown label or none. */
+function isPossibleTotal({ kind }, isBelowCharges) {
+  return kind === 'total' || (isBelowCharges && (kind === null || kind === 'paymentMethod'));
 }
 
 /**
@@ -43,7 +43,7 @@ export function splitBill(entries) {
   const charges = listCharges(closingIndex === -1 ? entries.length : closingIndex);
 
   const totals = entries.flatMap((entry, index) =>
-    isTotal(entry, index, startIndex)
+    isPossibleTotal(entry, index > startIndex)
       ? [{ total: entry, charges: index < startIndex ? charges : listCharges(index) }]
       : [],
   );

@@ -1,13 +1,12 @@
 import { findBest } from '../geometry.js';
 import { hasTerm } from '../vocabulary/index.js';
-import { ORDER_NUMBER_PATTERN } from './readPhrases.js';
 
 const QUANTITY_PATTERN = /^\d+ ?[x×] |[ \d][x×] ?\d+(?!\p{L})|×/iu;
 
 const MIN_SENTENCE_WORD_COUNT = 5;
 
 // In "Tuesday · Dec 1" the phrase with a month says more, and "Cafe 4 July" only ends like a date.
-const DATE_MERITS = [
+const DATE_CRITERIA = [
   hasClearDay,
   ({ printedDate }) => printedDate.month !== null,
   ({ followsFreeText }) => !followsFreeText,
@@ -35,22 +34,19 @@ export function hasClearDay(phrase) {
   return hasDay(phrase) && (phrase.freeWordCount === 0 || phrase.time !== null);
 }
 
-/** Tests for free text that is neither a sentence, an ordered item, an order number nor an offer. */
+/** Tests for free text that is neither a sentence, an ordered item nor an offer. */
 export function isPossibleName(phrase) {
   const isOffer = (hasPrice(phrase) || phrase.text.includes('%')) && hasTerm(phrase.label, 'promotion');
-  return (
-    phrase.freeWordCount > 0 &&
-    !isOffer &&
-    !isSentence(phrase) &&
-    !QUANTITY_PATTERN.test(phrase.text) &&
-    !ORDER_NUMBER_PATTERN.test(phrase.text)
-  );
+  return phrase.freeWordCount > 0 && !isOffer && !isSentence(phrase) && !QUANTITY_PATTERN.test(phrase.text);
 }
 
 /** Returns the first of the phrases that most clearly give an order's date, or undefined. */
 export function findDatePhrase(phrases) {
   const datePhrases = phrases.filter((phrase) => hasDay(phrase) && !hasTerm(phrase.label, 'promotion'));
-  return findBest(datePhrases, (phrase) => DATE_MERITS.filter((hasMerit) => hasMerit(phrase)).length);
+  return findBest(
+    datePhrases,
+    (phrase) => DATE_CRITERIA.filter((meetsCriterion) => meetsCriterion(phrase)).length,
+  );
 }
 
 /** Returns `datePhrase` when it has a time, or else the first of `phrases` with a time and no free text. */

@@ -1,5 +1,6 @@
 import { MAX_RESTAURANT_LENGTH } from '@doughkeep/core/orders';
 import { isBeside, isDirectlyBelow, isSameStyle } from '../geometry.js';
+import { classifyLabel } from './classifyLabel.js';
 import { hasClearDay, hasPrice, isPossibleName } from './phraseQueries.js';
 
 const MAX_NAME_LINE_COUNT = 5;
@@ -10,9 +11,9 @@ const MIN_COLUMN_WIDTH = 0.36;
 
 function canContinueName(upper, lower) {
   if (!isDirectlyBelow(upper, lower) || !isSameStyle(upper, lower)) return false;
-  if (hasPrice(lower) || hasClearDay(lower) || lower.status !== null) return false;
+  if (hasClearDay(lower) || lower.status !== null) return false;
   // The last line of a name may hold no free word: "Restaurant", "88".
-  return isPossibleName(lower) || /^(?:\D+|[\d/]+\)?)$/.test(lower.text);
+  return isPossibleName(lower) || (/^(?:\D+|[\d/]+\)?)$/.test(lower.text) && classifyLabel(lower) === null);
 }
 
 /** Tests for two lines of a table, each with its own price. */

@@ -18,17 +18,20 @@ import { findPrice, findPrices, isPricedInWholeUnits } from './findPrices.js';
  * @property {boolean} [followsFreeText] Set on a field that was split from the end of other text.
  */
 
-const BULLET_PATTERN = /[·•・|]/;
+const BULLET_PATTERN = /[·•・|丨]/;
 const TRAILING_INTEGER_PATTERN = /^(?<prefix>\D*?)(?<integer>\d{2,4})$/;
-export const ORDER_NUMBER_PATTERN = /(?:\S+ )?# ?[\w-]{5}/;
+const REFERENCE_PATTERN = /# ?[\w-]+/g;
+const LABELLED_REFERENCE_PATTERN = /\S+ ?#/;
 
 /** In order of precedence, since "Not delivered" holds a term of each. */
 const STATUSES = ['cancelled', 'completed'];
 
+/** The kinds whose terms are not free words. Those with terms of several words come first. */
 const KNOWN_KINDS = [
   'serviceName',
   'action',
   'historyHeading',
+  'receiptHeading',
   'cancelled',
   'completed',
   'refund',
@@ -83,7 +86,7 @@ function readPhrase(text, currency) {
   const date = findDate(removeMatches(searchText, markedPrices));
   const time = findTime(removeMatches(searchText, [...markedPrices, date]));
   const remainder = separateJoinedWords(removeMatches(searchText, [...markedPrices, date, time]));
-  const freeWordCount = countOtherWords(remainder, KNOWN_KINDS);
+  const freeWordCount = countOtherWords(remainder.replace(REFERENCE_PATTERN, ''), KNOWN_KINDS);
 
   // Among free words, a number is a size and a weekday is part of a name: "Cola 0,33", "Ruby Tuesday".
   const hasFreeWords = freeWordCount > 0;
@@ -105,14 +108,14 @@ function readPhrase(text, currency) {
   };
 }
 
-/** Parts a long name from a date, status or order number that it ran into: "The Pizza Place Cancelled". */
+/** Splits a long name from a date, status or order number that it ran into: "The Pizza Place Cancelled". */
 function splitTrailingField(phrase, currency) {
   const { text, label, freeWordCount, printedDate, status } = phrase;
   if (freeWordCount === 0 || hasTerm(label, 'promotion')) return [phrase];
   const fieldIndexes = [
     printedDate?.day && text.indexOf(printedDate.text),
     status && findTerm(text, status)?.start,
-    text.search(ORDER_NUMBER_PATTERN),
+    text.search(LABELLED_REFERENCE_PATTERN),
   ];
   const index = Math.min(...fieldIndexes.filter((fieldIndex) => fieldIndex > 0));
   if (!/^[\p{Lu}\d#]/u.test(text.slice(index))) return [phrase];

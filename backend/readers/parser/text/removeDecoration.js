@@ -30,7 +30,7 @@ function isFilterBar({ phrases }) {
   return completed && cancelled && completed.left !== cancelled.left && !phrases.some(hasPrice);
 }
 
-/** Tests for text in a thumbnail: it stands to the left of a column that holds a name and another line. */
+/** Tests for text in a thumbnail: it stands to the left of two lines of one left-aligned column. */
 function isLogoText(phrase, phrases, { width }) {
   if (phrase.freeWordCount === 0 || phrase.right > width * MAX_THUMBNAIL_RIGHT) return false;
   const neighbors = phrases.filter(
@@ -39,11 +39,11 @@ function isLogoText(phrase, phrases, { width }) {
       other.left < width * MAX_TEXT_COLUMN_LEFT &&
       Math.abs(getMiddle(other) - getMiddle(phrase)) < MAX_THUMBNAIL_REACH * getHeight(other),
   );
-  return neighbors.some(
-    (name) =>
-      isPossibleName(name) &&
-      name.top < phrase.bottom &&
-      neighbors.some((other) => other.top > name.top && other.bottom > phrase.top && isAligned(name, other)),
+  return neighbors.some((upper) =>
+    neighbors.some(
+      (lower) =>
+        lower.top > upper.top && isAligned(upper, lower, ['left']) && [upper, lower].some(isPossibleName),
+    ),
   );
 }
 

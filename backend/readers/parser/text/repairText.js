@@ -8,8 +8,10 @@ const REPAIRS = [
   [/[®™©①-⓿←-⇿›»>]/g, ' '],
   // Full-width punctuation.
   [/[！-～￥]/g, (character) => character.normalize('NFKC')],
+  // Typographic apostrophes and dashes.
   [/[‘’`]/g, "'"],
   [/[−–—]/g, '-'],
+  // "Süβ", "StraBe"
   [/β|(?<=[aeiouäöü])B(?=\b|en?\b)/g, 'ß'],
   // "f87.85", "S12.50"
   [/(?<![\p{L}\d])f(?=\d+\.\d\d\b)/gu, '£'],
@@ -22,7 +24,7 @@ const REPAIRS = [
   [/(?<![^ ])(?:[\dl]?l(?=(?:st|th|x)?(?![^ ,]))|l\d(?=th)|I(?=x ))/g, replaceLettersWithDigits],
   [/\b[li]{2}(?=th\b)/g, '11'],
   // "CH0WDER"
-  [/(?<=\p{Lu})0(?=\p{Lu})/gu, 'O'],
+  [/(?<=\p{Lu})0(?=\p{Lu})|(?<=\p{Lu}{4})0(?![^ ])/gu, 'O'],
   // "0ct", "N0v"
   [/(?<!\d)0(?=[ck]t)/g, 'O'],
   [/(?<=\p{L})0(?=\p{Ll})/gu, 'o'],

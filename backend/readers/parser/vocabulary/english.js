@@ -30,14 +30,18 @@ export const ENGLISH = {
 
   historyHeading:
     'orders, my orders, your orders, past orders, previous orders, order history, recent orders',
-  restaurantLabel: `restaurant, restaurant name, store, store name, merchant, venue, from, order from,
+  receiptHeading:
+    'details, detail, summary, receipt, invoice, overview, information, instructions, breakdown',
+  restaurantLabel: `picked up from, pickup from, pickup location, outlet, vendor, sold by,
+    restaurant, restaurant name, store, store name, merchant, venue, from, order from,
     ordered from, receipt for, receipt from`,
+  verb: 'was, has, is, will',
   personLabel: `courier, dasher, driver, rider, delivery partner, delivered by, deliver to, delivered to,
     issued to, customer, address`,
   greeting: 'hi, hello, thanks, thank you, enjoy, bon appetit, you, your, we',
   action: 'reorder, order again, repeat order, view receipt, view details, view order, rate, get help',
   interface: `order, orders, ordered, placed, past, previous, recent, active, upcoming, ongoing, history,
-    activity, details, detail, summary, receipt, invoice, bill, view, see, show, more, all, help, support, get,
+    activity, card, bill, view, see, show, more, all, help, support, get,
     add, edit, select, menu, store, food, restaurant, home, browse, search, account, profile, back, close, done,
     share, download, status, date, time, number, no, id, payment, method, grand, sum, value, net, final,
     estimated, other, personal, business, pickup, group, info, track, rating, rated, review, dasher, driver,

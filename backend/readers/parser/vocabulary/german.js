@@ -26,12 +26,14 @@ export const GERMAN = {
 
   historyHeading: `bestellungen, meine bestellungen, deine bestellungen, bestellverlauf,
     frühere bestellungen, vergangene bestellungen`,
+  receiptHeading: 'übersicht, beleg, rechnung, quittung, zusammenfassung, informationen',
   restaurantLabel: 'bestellung bei, bestellt bei, bestellung von, beleg für',
+  verb: 'wurde, ist, wird',
   personLabel: 'fahrer, fahrerin, kurier, lieferadresse, adresse, kunde',
   greeting: 'hallo, danke, dank, guten appetit, dein, deine, ihre, wir',
   action: 'erneut bestellen, nochmal bestellen, wieder bestellen, bewerten, ansehen, anzeigen',
   interface: `bestellung, bestellungen, bestellt, bestellnummer, bestelldetails, bestellübersicht, bestelldatum,
-    übersicht, beleg, rechnung, quittung, hilfe, konto, suche, start, alle, datum, uhrzeit, zahlung, nr, deine,
+    hilfe, konto, suche, start, alle, datum, uhrzeit, zahlung, nr, deine,
     dein, meine, ihre, wurde, am, um, vom, für, und`,
 
   orderScreen:

@@ -12,6 +12,9 @@ const LANGUAGES = [ENGLISH, GERMAN, INDONESIAN];
 // Parts of larger apps, which DELIVERY_SERVICES does not offer for blocking.
 const OTHER_SERVICE_NAMES = ['GoFood', 'GrabFood', 'ShopeeFood'];
 
+const MIN_JOINED_WORD_LENGTH = 2;
+const WORDS = new Set(foldText(LANGUAGES.flatMap(Object.values).join()).match(/\p{L}+/gu));
+
 /** Recognition adds and drops spaces and confuses "i" with "l", so a term's pattern allows all three. */
 function buildTermPattern(term) {
   return [...term].map((letter) => ('il'.includes(letter) ? '[il]' : letter)).join('[ -]?');
@@ -35,15 +38,11 @@ const PATTERNS = {
   serviceName: compileTerms([...DELIVERY_SERVICES.map(({ name }) => name), ...OTHER_SERVICE_NAMES]),
 };
 
-const MIN_JOINED_WORD_LENGTH = 2;
-const WORDS = new Set(foldText(LANGUAGES.flatMap(Object.values).join()).match(/\p{L}+/gu));
-
 function separateWord(word) {
-  const key = foldText(word);
-  if (WORDS.has(key)) return word;
-  for (let index = key.length - MIN_JOINED_WORD_LENGTH; index > MIN_JOINED_WORD_LENGTH; index -= 1) {
-    if (WORDS.has(key.slice(0, index)) && WORDS.has(key.slice(index)))
-      return `${word.slice(0, index)} ${word.slice(index)}`;
+  if (WORDS.has(foldText(word))) return word;
+  for (let index = word.length - MIN_JOINED_WORD_LENGTH; index > MIN_JOINED_WORD_LENGTH; index -= 1) {
+    const parts = [word.slice(0, index), word.slice(index)];
+    if (parts.every((part) => WORDS.has(foldText(part)))) return parts.join(' ');
   }
   return word;
 }

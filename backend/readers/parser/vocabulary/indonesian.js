@@ -23,11 +23,13 @@ export const INDONESIAN = {
   promotion: 'hemat, menghemat, poin, berlaku, hingga',
 
   historyHeading: 'riwayat, riwayat pesanan',
-  restaurantLabel: 'restoran, resto, dari, pesanan dari, diambil dari',
+  receiptHeading: 'rincian, ringkasan, rangkuman, informasi, transaksi, struk',
+  restaurantLabel: 'alamat restoran, restoran, resto, dari, pesanan dari, diambil dari',
+  verb: 'sudah, telah, akan',
   personLabel: 'pengemudi, kurir, diantar ke, alamat, pelanggan',
   greeting: 'halo, hai, terima kasih, makasih, selamat, kamu, anda',
   action: 'pesan lagi, pesan ulang, beri nilai, beri penilaian, lihat',
-  interface: `pesanan, pesananmu, pemesanan, rincian, ringkasan, informasi, pembayaran, waktu, tanggal, bantuan,
+  interface: `pesanan, pesananmu, pemesanan, pembayaran, waktu, tanggal, bantuan,
     beranda, aktivitas, semua, makanan, dana, saya, sudah, telah, pada, pukul, dan`,
 
   orderScreen: 'pesanan, pesananmu, pemesanan, pesan lagi, diantar, pengiriman, ongkir',
