@@ -4,7 +4,7 @@ import { closeDatabase, openDatabase } from './database/connection.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { createOrderReader } from './readers/createOrderReader.js';
 
-const clock = { now: () => new Date() };
+const clock = { getNow: () => new Date() };
 
 /** Migrates the database and builds the server on it. Closing the server closes the reader and the pool. */
 export async function createBackend({ config, mailer, logger }) {

@@ -9,7 +9,7 @@ import { scheduleCleanup } from './cleanup.js';
 import { handleError, handleUnknownRoute } from './errorHandler.js';
 import { groupRoutes } from './groups/routes.js';
 import { healthRoutes } from './health/routes.js';
-import { imageRoutes } from './images/routes.js';
+import { imageRoutes, readerRoutes } from './images/routes.js';
 import { logSerializers } from './logSerializers.js';
 import { pageRoutes } from './pages/routes.js';
 
@@ -34,7 +34,7 @@ async function sessionRoutes(server, { database, orderReader, clock, config }) {
 /**
  * Builds the Fastify server. The caller creates and closes the dependencies.
  * @param {object} dependencies
- * @param {{ now(): Date }} dependencies.clock
+ * @param {{ getNow(): Date }} dependencies.clock
  * @param {object} dependencies.config The result of `readConfig`.
  * @param {object} dependencies.logger Pino options, such as `level` and `stream`.
  */
@@ -52,6 +52,7 @@ export function buildServer({ database, mailer, orderReader, clock, config, logg
   scheduleCleanup(server, { database, clock });
 
   server.register(healthRoutes, { database, orderReader });
+  server.register(readerRoutes, { orderReader });
   server.register(pageRoutes, { database, mailer, clock });
   server.register(signInRoutes, { database, mailer, clock });
   server.register(sessionRoutes, { database, orderReader, clock, config });

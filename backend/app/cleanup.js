@@ -8,7 +8,7 @@ export function scheduleCleanup(server, { database, clock }) {
   async function deleteExpiredRows() {
     try {
       for (const table of [emailCodes, limitCounters, sessions]) {
-        await database.delete(table).where(lte(table.expiresAt, clock.now()));
+        await database.delete(table).where(lte(table.expiresAt, clock.getNow()));
       }
     } catch (error) {
       server.log.error({ err: error }, 'cleanup failed');

@@ -22,7 +22,7 @@ async function assertCodeMatches(code, storedCode) {
 
 /** Resolves at most once for each mailed code. Every other call throws an HttpError. */
 export async function redeemEmailCode({ database, clock }, { email, code, purpose, clientAddress }) {
-  const now = clock.now();
+  const now = clock.getNow();
   const codeLookup = { email, purpose, now };
   const clientUse = { limit: FAILURES_PER_CLIENT, subject: normalizeIP(clientAddress), now };
   const emailUse = { limit: FAILURES_PER_EMAIL, subject: email, now };

@@ -21,7 +21,7 @@ export async function signInRoutes(server, dependencies) {
     await redeemEmailCode(dependencies, { email, code, purpose: 'sign_in', clientAddress: request.ip });
     const responseBody = await runTransaction(database, async (transaction) => {
       const user = await findOrCreateUser(transaction, email);
-      const token = await createSession(transaction, user.id, clock.now());
+      const token = await createSession(transaction, user.id, clock.getNow());
       return { token, user_id: user.id, display_name: user.displayName };
     });
     return reply.code(201).send(responseBody);

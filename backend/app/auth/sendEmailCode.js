@@ -21,7 +21,7 @@ function isRecipientRejected(smtpError) {
  * @param {{ email: string, purpose: 'sign_in' | 'deletion', clientAddress: string }} codeRequest
  */
 export async function sendEmailCode({ database, mailer, clock }, { email, purpose, clientAddress }) {
-  const now = clock.now();
+  const now = clock.getNow();
   const limitUses = [
     { limit: CODES_PER_CLIENT, subject: normalizeIP(clientAddress), now },
     { limit: CODES_PER_EMAIL, subject: email, now },

@@ -12,9 +12,9 @@ export function createSessionLoader({ database, clock }) {
     if (authorization === undefined) return;
 
     const token = authorization.match(/^Bearer +(\S+)$/i)?.[1];
-    const session = token && (await findActiveSession(database, token, clock.now()));
+    const session = token && (await findActiveSession(database, token, clock.getNow()));
     if (!session) throw createUnauthorizedError();
-    await renewSession(database, session, clock.now());
+    await renewSession(database, session, clock.getNow());
     request.session = session;
   };
 }

@@ -44,7 +44,7 @@ export async function backupRoutes(server, { database, clock }) {
       baseRevision: body.base_revision,
       requestId: body.request_id,
       dataJson,
-      now: clock.now(),
+      now: clock.getNow(),
     });
     return { revision };
   });

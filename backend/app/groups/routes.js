@@ -29,7 +29,7 @@ export async function groupRoutes(server, { database, clock }) {
 
   // 200 { id, name, code }; 404 group_not_found; 409 group_full, too_many_groups; 429 too_many_joins.
   server.post('/groups/join', { schema: { body: joinBodySchema } }, async ({ body, session }) => {
-    const limitUse = { limit: FAILED_JOINS_PER_USER, subject: session.userId, now: clock.now() };
+    const limitUse = { limit: FAILED_JOINS_PER_USER, subject: session.userId, now: clock.getNow() };
     const group = await limitFailures(database, limitUse, () => getGroupByCode(database, body.code));
     await joinGroup(database, { groupId: group.id, userId: session.userId });
     return group;

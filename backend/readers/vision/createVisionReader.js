@@ -18,7 +18,7 @@ export function createVisionReader({ vision, database, clock, timeoutMs = DEFAUL
     const { isAllowed, retryAfterSeconds } = await consumeLimit(database, {
       limit,
       subject: 'all',
-      now: clock.now(),
+      now: clock.getNow(),
     });
     if (isAllowed) return;
     const message = `VISION_DAILY_LIMIT of ${vision.dailyLimit} requests is reached`;

@@ -22,7 +22,7 @@ export function createClient({ server }, token) {
 /** Creates a session without the emailed code, and returns a client with its `userId`. */
 export async function createSignedInClient(backend, email = `${randomUUID()}@example.com`) {
   const user = await findOrCreateUser(backend.database, email);
-  const token = await createSession(backend.database, user.id, backend.clock.now());
+  const token = await createSession(backend.database, user.id, backend.clock.getNow());
   return { ...createClient(backend, token), userId: user.id };
 }
 

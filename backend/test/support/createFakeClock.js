@@ -6,7 +6,7 @@ const START_INSTANT = '2027-01-08T12:00:00.000Z';
 export function createFakeClock() {
   let timestamp = Date.parse(START_INSTANT);
   return {
-    now: () => new Date(timestamp),
+    getNow: () => new Date(timestamp),
     advance(duration) {
       timestamp += milliseconds(duration);
     },
