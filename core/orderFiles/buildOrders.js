@@ -61,12 +61,13 @@ function readOrder(rows, { format, fileIndex, reader, restaurantNames, profileCu
   const order = {
     id: null,
     source: 'file',
-    service: format.service,
+    format: format.name,
     image_index: fileIndex,
     restaurant: reader.readRestaurant(rows) ?? restaurantNames.get(rows[0].restaurantId) ?? null,
     cuisine: null,
     date: timestamp.date,
     time: timestamp.time,
+    file_instant: timestamp.instant ?? null,
     is_year_inferred: false,
     currency: currency ?? profileCurrency,
     total: total.amount,
@@ -76,12 +77,15 @@ function readOrder(rows, { format, fileIndex, reader, restaurantNames, profileCu
     status: status ?? 'cancelled',
     ...(format === DOUGHKEEP_ORDERS && readStoredFields(rows, currency, reader)),
   };
+  // Without an ID or a time, nothing separates the rows of a day's orders from one restaurant.
+  const isGroupedByDate = rows.length > 1 && !rows[0].orderId && order.time === null;
   order.warnings = [
     order.restaurant === null && 'missing_restaurant',
     order.date === null && 'missing_date',
     timestamp.isAmbiguous && 'ambiguous_date',
     order.total === null && status !== 'cancelled' && 'missing_total',
     total.isAmbiguous && 'ambiguous_total',
+    isGroupedByDate && 'possibly_merged',
     currency !== profileCurrency && 'foreign_currency',
     (status === null || order.restaurant?.includes(REPLACEMENT_CHARACTER)) && 'low_confidence',
   ].filter(Boolean);
@@ -106,7 +110,7 @@ function attachKeys(entries) {
   const occurrenceCounts = new Map();
   return entries.map(({ order, rows }) => {
     const identity = rows[0].orderId || [order.restaurant, order.date, order.time, order.total].join('\n');
-    const baseKey = [order.service, order.status, identity].join('\n');
+    const baseKey = [order.format, order.status, identity].join('\n');
     const occurrenceIndex = occurrenceCounts.get(baseKey) ?? 0;
     occurrenceCounts.set(baseKey, occurrenceIndex + 1);
     // A row that was copied in a spreadsheet is a new order, not the stored order with that id.

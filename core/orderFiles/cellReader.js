@@ -24,6 +24,7 @@ export function createCellReader(table, { currency: profileCurrency, locale, con
   const failures = [];
   const defaultCurrency = findOnlyCurrency(table.rows) ?? profileCurrency;
   const decimalSeparator = findDecimalSeparator(table.rows);
+  const hasDeliveryTimes = table.rows.some((row) => row.deliveredAt);
   const parseTimestampOnce = memoizeFunction(createTimestampParser(table, { locale, convertToLocalTime }));
   const parseCurrencyOnce = memoizeFunction(parseCurrency);
   const parseStatusOnce = memoizeFunction(parseStatus);
@@ -63,9 +64,10 @@ export function createCellReader(table, { currency: profileCurrency, locale, con
     return parseNameOnce(rows.find((row) => row.restaurant)?.restaurant ?? '');
   }
 
-  /** A format without a status column lists completed orders only. */
+  /** Without a status column, a cancelled order shows only by its blank delivery time. */
   function readStatus(rows) {
-    if (!table.format.columns.status) return 'completed';
+    if (!table.format.columns.status)
+      return hasDeliveryTimes && !rows[0].deliveredAt ? 'cancelled' : 'completed';
     const status = parseStatusOnce(rows[0].status);
     if (status === null) rows.forEach((row) => reportCell(row, 'status', 'unknown_status'));
     return status;

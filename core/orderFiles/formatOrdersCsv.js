@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { formatAmountInput } from '../money/index.js';
+import { CURRENCIES, toMajorUnits } from '../money/index.js';
 import { DOUGHKEEP_ORDERS } from './formats.js';
 import { escapeText } from './textCells.js';
 
@@ -7,16 +7,21 @@ import { escapeText } from './textCells.js';
 const BYTE_ORDER_MARK = '\ufeff';
 const FIELDS = Object.keys(DOUGHKEEP_ORDERS.columns);
 
+/** Writes every minor unit, also those that the app does not display, so that import restores the amount. */
+function formatAmountCell(amount, currency) {
+  return amount === null ? null : toMajorUnits(amount, currency).toFixed(CURRENCIES[currency].exponent);
+}
+
 function formatCells(order, currency) {
   const textByField = {
     orderedAt: order.date,
     time: order.time,
     restaurant: order.restaurant,
     cuisine: order.cuisine,
-    total: formatAmountInput(order.total, currency),
-    foodAmount: formatAmountInput(order.food_amount, currency),
-    fees: formatAmountInput(order.fees, currency),
-    tips: formatAmountInput(order.tips, currency),
+    total: formatAmountCell(order.total, currency),
+    foodAmount: formatAmountCell(order.food_amount, currency),
+    fees: formatAmountCell(order.fees, currency),
+    tips: formatAmountCell(order.tips, currency),
     currency,
     source: order.source,
     orderId: order.id,

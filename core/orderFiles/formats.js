@@ -1,6 +1,6 @@
 /**
  * @typedef {object} Format
- * @property {string} service
+ * @property {string} name
  * @property {Record<string, string>} columns The header of each field's column.
  * @property {string[]} optionalFields Fields whose column may be absent.
  * @property {string[]} keyFields Fields that are equal in all rows of one order; none when a row is an order.
@@ -10,7 +10,7 @@
 
 /** user_orders-N.csv: a row per item or customization, each repeating the order's total. */
 const UBER_EATS_USER_ORDERS = {
-  service: 'uber_eats',
+  name: 'uber_eats',
   columns: {
     restaurant: 'Restaurant_Name',
     orderedAt: 'Request_Time_Local',
@@ -29,7 +29,7 @@ const UBER_EATS_USER_ORDERS = {
 
 /** eats_order_details.csv, the older export: a row per item, with restaurant names in a second file. */
 const UBER_EATS_ORDER_DETAILS = {
-  service: 'uber_eats',
+  name: 'uber_eats_legacy',
   columns: {
     orderId: 'Order ID',
     restaurantId: 'Restaurant ID',
@@ -54,7 +54,7 @@ export const UBER_EATS_RESTAURANT_NAMES = {
 
 /** consumer_order_details.csv: a row per item with its line amount, and no status or currency. */
 const DOORDASH_ORDER_DETAILS = {
-  service: 'doordash',
+  name: 'doordash',
   columns: {
     restaurant: 'STORE_NAME',
     orderedAt: 'CREATED_AT',
@@ -70,7 +70,7 @@ const DOORDASH_ORDER_DETAILS = {
 
 /** The output of formatOrdersCsv, in column order: a row per stored order. */
 export const DOUGHKEEP_ORDERS = {
-  service: 'doughkeep',
+  name: 'doughkeep',
   columns: {
     orderedAt: 'Date',
     time: 'Time',

@@ -12,6 +12,8 @@ import { unescapeText } from './textCells.js';
 
 // Only this much of an unrelated file is decoded.
 const HEADER_SEARCH_BYTES = 16 * 1024;
+// DoorDash writes a database NULL as this text.
+const NULL_CELL = '\\N';
 const IDENTIFYING_FIELDS = ['orderedAt', 'restaurant', 'restaurantId', 'orderId', 'source'];
 const SUMMARY_LABEL_PATTERN = /^((grand |sub)?totals?|sum|summe|gesamt|jumlah):?$/i;
 
@@ -54,7 +56,7 @@ function buildRow(cells, lineNumber, { columns, cellCount }) {
   const row = { lineNumber };
   for (const { field, index } of columns) {
     if (index >= cells.length) return null;
-    row[field] = unescapeText(cells[index]);
+    row[field] = cells[index] === NULL_CELL ? '' : unescapeText(cells[index]);
   }
   return isOrderRow(row) ? row : null;
 }

@@ -1,8 +1,8 @@
 import { MAX_RESTAURANT_LENGTH } from '../orders/index.js';
 import { foldText } from '../text/index.js';
 
-// Text that a spreadsheet would run as a formula, or that reading it back would unescape or trim.
-const ESCAPE_PATTERN = /^[=+\-@＝＋－＠'\s]|\s$/;
+// Text that a spreadsheet would run as a formula, or that reading it back would unescape, trim or take for NULL.
+const ESCAPE_PATTERN = /^[=+\-@＝＋－＠'\\\s]|\s$/;
 const COMPLETED_PATTERN = /^(completed?|delivered|fulfilled|pickedup)$/;
 const CANCELLED_PATTERN = /cancel|unfulfilled|fail|refund|reject/;
 

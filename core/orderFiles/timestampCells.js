@@ -1,4 +1,5 @@
 import { memoizeFunction } from '../collections/index.js';
+import { toInstant } from '../dates/index.js';
 import { createDateParser } from './dateCells.js';
 
 const MINUTE_MS = 60_000;
@@ -45,7 +46,7 @@ function splitTimestamp(text) {
 }
 
 function convertToUtcTime(epochMs) {
-  const instant = new Date(epochMs).toISOString();
+  const instant = toInstant(epochMs);
   return { date: instant.slice(0, 10), time: instant.slice(11, 16) };
 }
 
@@ -80,14 +81,13 @@ function listDateTexts(rows) {
 }
 
 /**
- * Creates a parser from the timestamps of a table to local calendar values.
+ * Creates a parser from the timestamps of a table to local calendar values. Only a UTC timestamp with a time
+ * has an `instant`.
  *
- * @returns {(text: string) => {date: string, time: string|null, isAmbiguous: boolean}|null}
+ * @returns {(text: string) => {date: string, time: string|null, instant?: string, isAmbiguous: boolean}|null}
  */
 export function createTimestampParser({ format, rows }, { locale, convertToLocalTime }) {
   const parseDate = memoizeFunction(createDateParser(listDateTexts(rows), locale));
-  // An offset in a local column comes from a tool that took its "Z" for UTC; removing it restores the time.
-  const convertTime = format.isUtc ? convertToLocalTime : convertToUtcTime;
 
   return (text) => {
     const [dateText, timeText] = splitTimestamp(expandSerialNumber(text));
@@ -98,6 +98,8 @@ export function createTimestampParser({ format, rows }, { locale, convertToLocal
     if (!parsedTime) return null;
     const epochMs =
       Date.parse(`${parsedDate.date}T${parsedTime.time}:00Z`) - parsedTime.offsetMinutes * MINUTE_MS;
-    return { ...parsedDate, ...convertTime(epochMs) };
+    if (format.isUtc) return { ...parsedDate, ...convertToLocalTime(epochMs), instant: toInstant(epochMs) };
+    // An offset in a local column comes from a tool that took its "Z" for UTC; removing it restores the time.
+    return { ...parsedDate, ...convertToUtcTime(epochMs) };
   };
 }

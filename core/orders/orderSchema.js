@@ -7,19 +7,27 @@ export const MAX_ORDER_COUNT = 10_000;
 
 export const MAX_RESTAURANT_LENGTH = 120;
 
-/** A stored order, in the profile currency. A value that the source does not show is null. */
-export const orderSchema = z.object({
-  id: z.string(),
+/** The fields by which an import recognizes an order that is already known. */
+const identifyingFieldsSchema = z.object({
   restaurant: z.string().nullable(),
-  cuisine: z.string().nullable(),
   date: dateSchema.nullable(),
   time: timeSchema.nullable(),
+  total: amountSchema,
+});
+
+/** A stored order, in the profile currency. A value that the source does not show is null. */
+export const orderSchema = identifyingFieldsSchema.extend({
+  id: z.string(),
+  cuisine: z.string().nullable(),
   food_amount: amountSchema.nullable(),
   fees: amountSchema.nullable(),
   tips: amountSchema.nullable(),
-  total: amountSchema,
   source: z.enum(['screenshot', 'file', 'manual', 'checkin']),
   import_id: z.string().nullable(),
+  // The timestamp in a UTC export. Unlike `date` and `time`, it is the same in every time zone.
+  file_instant: z.string().nullable(),
+  // The values of an imported order before its first edit.
+  unedited_fields: identifyingFieldsSchema.nullable(),
 });
 
 /** Builds a stored order from `id`, `total`, `source` and any known details. */
@@ -33,17 +41,21 @@ export function buildOrder(fields) {
     fees: null,
     tips: null,
     import_id: null,
+    file_instant: null,
+    unedited_fields: null,
     ...fields,
   };
 }
 
 /** Returns `order` with each amount passed through `convert`, which must return null for null. */
 export function convertOrderAmounts(order, convert) {
+  const { unedited_fields: uneditedFields } = order;
   return {
     ...order,
     food_amount: convert(order.food_amount),
     fees: convert(order.fees),
     tips: convert(order.tips),
     total: convert(order.total),
+    unedited_fields: uneditedFields && { ...uneditedFields, total: convert(uneditedFields.total) },
   };
 }

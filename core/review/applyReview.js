@@ -1,8 +1,21 @@
 import { MAX_ORDER_COUNT } from '../orders/index.js';
 
 function toStoredOrder(draft, id, importId) {
-  const { restaurant, cuisine, date, time, food_amount, fees, tips, total, source } = draft;
-  return { id, restaurant, cuisine, date, time, food_amount, fees, tips, total, source, import_id: importId };
+  return {
+    id,
+    restaurant: draft.restaurant,
+    cuisine: draft.cuisine,
+    date: draft.date,
+    time: draft.time,
+    food_amount: draft.food_amount,
+    fees: draft.fees,
+    tips: draft.tips,
+    total: draft.total,
+    source: draft.source,
+    import_id: importId,
+    file_instant: draft.file_instant,
+    unedited_fields: draft.unedited_fields,
+  };
 }
 
 /** An order keeps the id of the order that it replaces or was exported from, so old exports still match. */

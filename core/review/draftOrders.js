@@ -5,7 +5,7 @@ import { convertOrderAmounts, orderSchema } from '../orders/index.js';
 /** An order that waits in Review. Its amounts are in the profile currency. */
 export const draftOrderSchema = orderSchema.omit({ import_id: true }).extend({
   total: amountSchema.nullable(),
-  // The image or file selection that holds the row; null for manual entries.
+  // The image or export that holds the row; null for manual entries.
   document_id: z.string().nullable(),
   // The id of the stored order that a row of Doughkeep's own CSV export was written from.
   exported_id: z.string().nullable(),
@@ -42,7 +42,7 @@ function toProfileAmount(amount, paidCurrency, profileCurrency) {
   return convertedAmount <= MAX_AMOUNT ? convertedAmount : null;
 }
 
-/** Converts the extracted orders of one image, or of one file selection, to draft orders. */
+/** Converts the extracted orders of one image, or of one export, to draft orders. */
 export function createDraftOrders(extractedOrders, { documentId, currency, createId }) {
   return extractedOrders.map((order) => {
     const paidCurrency = getPaidCurrency(order, currency);
@@ -57,6 +57,8 @@ export function createDraftOrders(extractedOrders, { documentId, currency, creat
       tips: toProfileAmount(order.tips, paidCurrency, currency),
       total: toProfileAmount(order.total, paidCurrency, currency),
       source: order.source ?? 'screenshot',
+      file_instant: order.file_instant ?? null,
+      unedited_fields: null,
       document_id: documentId,
       exported_id: order.id ?? null,
       foreign_amount: paidCurrency === currency ? null : { currency: paidCurrency, total: order.total },
@@ -74,6 +76,8 @@ export function createManualDraftOrder(id, fields) {
     id,
     ...fields,
     source: 'manual',
+    file_instant: null,
+    unedited_fields: null,
     document_id: null,
     exported_id: null,
     foreign_amount: null,

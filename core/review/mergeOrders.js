@@ -4,10 +4,10 @@ function pickAmounts({ total, food_amount, fees, tips }) {
   return { total, food_amount, fees, tips };
 }
 
-/** A screenshot shows the amount charged, while an export can omit fees, tax and tips. */
+/** A screenshot or manual entry has the amount charged, while an export can omit fees, tax and tips. */
 function isFullerTotal(candidate, other) {
   return (
-    candidate.source === 'screenshot' &&
+    ['screenshot', 'manual'].includes(candidate.source) &&
     other.source === 'file' &&
     candidate.total > other.total &&
     candidate.warnings.length === 0 &&
@@ -36,6 +36,7 @@ export function enrichOrder(order, duplicate) {
     cuisine: order.cuisine ?? duplicate.cuisine,
     date: order.date ?? duplicate.date,
     time: order.time ?? duplicate.time,
+    file_instant: order.file_instant ?? duplicate.file_instant,
     source: takesExportedTime ? 'file' : order.source,
   };
   const isChanged = Object.keys(fields).some((field) => fields[field] !== order[field]);

@@ -28,6 +28,20 @@ function getFoodAmount(order, { total, fees, tips }) {
   return fees === null || tips === null ? null : total - fees - tips;
 }
 
+/**
+ * Keeps what was read, so that the same screenshot or file still matches after the edit. A field that was
+ * unknown takes its entered value, because null would match other orders too.
+ */
+function getUneditedFields(order, fields) {
+  if (order.source !== 'screenshot' && order.source !== 'file') return null;
+  return {
+    restaurant: order.restaurant ?? fields.restaurant,
+    date: order.date ?? fields.date,
+    time: order.time ?? fields.time,
+    total: order.total ?? fields.total,
+  };
+}
+
 /** Returns the initial values of the order form for a stored or draft `order`. */
 export function toOrderFormValues(order, currency) {
   return {
@@ -63,5 +77,6 @@ export function createOrderFormSchema(order, currency) {
       ...fields,
       cuisine: fields.cuisine ?? inferCuisine(fields.restaurant),
       food_amount: getFoodAmount(order, fields),
+      unedited_fields: order.unedited_fields ?? getUneditedFields(order, fields),
     }));
 }

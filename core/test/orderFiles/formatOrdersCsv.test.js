@@ -31,11 +31,21 @@ test('formatOrdersCsv writes a byte order mark, a header and a row per order', (
   assert.equal(
     formatOrdersCsv([order], 'USD'),
     '\ufeffDate,Time,Restaurant,Cuisine,Total,Food,Fees,Tips,Currency,Source,Doughkeep ID\r\n' +
-      '2026-03-14,23:41,"Salt, Lime",,27.80,,0,3.50,USD,manual,order-1\r\n',
+      '2026-03-14,23:41,"Salt, Lime",,27.80,,0.00,3.50,USD,manual,order-1\r\n',
   );
 });
 
-for (const restaurant of ['=1+1', '+39 Pizza', '-18 Gelato', '@Home', '\t=1', '=1\n+1', "'Tis Pie", "'=1"]) {
+for (const restaurant of [
+  '=1+1',
+  '+39 Pizza',
+  '-18 Gelato',
+  '@Home',
+  '\t=1',
+  '=1\n+1',
+  "'Tis Pie",
+  "'=1",
+  '\\N',
+]) {
   test(`restaurant ${JSON.stringify(restaurant)} is exported after an apostrophe that import removes`, () => {
     const orders = [createOrder({ restaurant })];
     const [record] = Papa.parse(formatOrdersCsv(orders, 'USD'), { header: true }).data;

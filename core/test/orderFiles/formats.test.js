@@ -19,12 +19,13 @@ test('Uber Eats item rows become one order whose repeated total counts once', ()
       {
         id: null,
         source: 'file',
-        service: 'uber_eats',
+        format: 'uber_eats',
         image_index: 0,
         restaurant: 'Lantern Pizza',
         cuisine: 'Pizza',
         date: '2026-03-14',
         time: '23:41',
+        file_instant: null,
         is_year_inferred: false,
         currency: 'USD',
         total: 2780,
@@ -102,13 +103,30 @@ test('DoorDash orders take the profile currency', () => {
   assert.deepEqual([order.currency, order.warnings], ['AUD', []]);
 });
 
-test('DoorDash orders without a delivery time are grouped by creation time', () => {
+for (const deliveryCell of ['', '"\\N"']) {
+  test(`DoorDash rows with DELIVERY_TIME [${deliveryCell}] are separate cancelled orders`, () => {
+    const { orders } = parseLines([
+      ...DOORDASH_LINES,
+      `Single,Harbor Burgers,6,1,6,2026-05-02 15:30:00,${deliveryCell},`,
+      `Double,Harbor Burgers,7,1,7,2026-04-09 16:00:00,${deliveryCell},`,
+    ]);
+    assert.deepEqual(selectFields(orders.slice(2), 'status', 'total'), [
+      ['cancelled', 600],
+      ['cancelled', 700],
+    ]);
+  });
+}
+
+test('a DoorDash file without any delivery time has completed orders, grouped by creation time', () => {
   const { orders } = parseLines([
     DOORDASH_LINES[0],
     'Single,Harbor Burgers,6,1,6,2026-05-02 16:00:00,,',
     'Double,Harbor Burgers,7,1,7,2026-05-09 16:00:00,,',
   ]);
-  assert.deepEqual(selectFields(orders, 'total'), [[600], [700]]);
+  assert.deepEqual(selectFields(orders, 'status', 'total'), [
+    ['completed', 600],
+    ['completed', 700],
+  ]);
 });
 
 test('a negative DoorDash line reduces its order', () => {

@@ -16,7 +16,7 @@ import {
 const PARAMETERS = { seed: 1, numRuns: 500 };
 
 const parsedOrderSchema = orderSchema
-  .omit({ id: true, import_id: true })
+  .omit({ id: true, import_id: true, unedited_fields: true })
   .extend({ total: amountSchema.nullable(), currency: currencySchema });
 
 const arbitraryText = fc.oneof(

@@ -107,6 +107,13 @@ test('a date without a time is not shifted by the time zone', () => {
   assert.deepEqual(selectFields(orders, 'date', 'time'), [['2026-05-02', null]]);
 });
 
+test('rows that are grouped by a date without a time warn possibly_merged', () => {
+  const { orders } = parseUberRows(
+    ['2026-03-14', '2026-03-14', '2026-03-15'].map((orderedAt) => ({ orderedAt })),
+  );
+  assert.deepEqual(selectFields(orders, 'warnings'), [[['possibly_merged']], [[]]]);
+});
+
 test('orders with equal timestamps that lack seconds are separated by total', () => {
   const { orders } = parseUberRows(['27.80', '9.00'].map((total) => ({ total, orderedAt: '3/14/26 23:41' })));
   assert.deepEqual(selectFields(orders, 'total'), [[2780], [900]]);

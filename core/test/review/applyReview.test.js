@@ -22,7 +22,14 @@ function createStoredOrders(orderCount) {
 test('applyReview stores only the counted rows, with the fields of a stored order', () => {
   const drafts = createDrafts([{}, { status: 'cancelled' }, { total: null }, { currency: 'AED' }]);
   assert.deepEqual(applyReview(buildReview(drafts, []), [], 'import-1'), [
-    { ...FORM_FIELDS, id: drafts[0].id, source: 'screenshot', import_id: 'import-1' },
+    {
+      ...FORM_FIELDS,
+      id: drafts[0].id,
+      source: 'screenshot',
+      import_id: 'import-1',
+      file_instant: null,
+      unedited_fields: null,
+    },
   ]);
 });
 

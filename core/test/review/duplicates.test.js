@@ -4,6 +4,11 @@ import { buildReview } from '../../review/index.js';
 import { confirmDrafts, createDrafts, createStoredOrder, listExclusions } from './support.js';
 
 const RECEIPT = { time: '19:45', food_amount: 2400, fees: 445, tips: 300 };
+const NEXT_DATE = '2026-12-23';
+
+function createFileRow(time, date = '2026-12-22') {
+  return { source: 'file', date, time };
+}
 
 const DUPLICATE_CASES = [
   ['equal restaurant, date and total', {}, {}],
@@ -12,6 +17,18 @@ const DUPLICATE_CASES = [
   ['equal restaurant, date and time with different totals', { time: '19:45' }, { time: '19:45', total: 900 }],
   ['a screenshot and a file with different totals', {}, { source: 'file', total: 2400 }],
   ['a screenshot and a file with different times', { time: '19:45' }, { source: 'file', time: '19:02' }],
+  ['a manual entry and a file with different totals', { source: 'manual' }, { source: 'file', total: 2400 }],
+  [
+    'a file order before midnight and a list row after it',
+    createFileRow('23:41'),
+    { date: NEXT_DATE, total: 4100 },
+  ],
+  ['a list row before midnight and a file order after it', {}, createFileRow('00:10', NEXT_DATE)],
+  [
+    'two files with the order time and the delivery time',
+    createFileRow('23:41'),
+    createFileRow('00:10', NEXT_DATE),
+  ],
   ['a missing date on one side', { date: null }, {}],
   ['a missing restaurant on one side', {}, { restaurant: null }],
   ['a missing total on one side', { total: null }, {}],
@@ -34,6 +51,13 @@ const DISTINCT_CASES = [
   ['conflicting times', { time: '12:10' }, { time: '19:45' }],
   ['an undated row of another restaurant', {}, { restaurant: 'Thai Basil', date: null }],
   ['two files with different totals', { source: 'file' }, { source: 'file', total: 2400 }],
+  ['an evening file order and a list row of the next day', createFileRow('19:45'), { date: NEXT_DATE }],
+  [
+    'a late file order and a receipt of the next noon',
+    createFileRow('23:41'),
+    { date: NEXT_DATE, time: '12:10' },
+  ],
+  ['equal file orders a day apart', createFileRow('12:10'), createFileRow('12:10', NEXT_DATE)],
 ];
 
 for (const [description, firstRow, secondRow] of DISTINCT_CASES) {

@@ -2,6 +2,7 @@
  * The import in progress: its screenshots are requests in the image queue, and its orders are drafts.
  * Its status, image count and errors are derived from those two lists.
  */
+import { groupByKey } from '@doughkeep/core/collections';
 import { MAX_ORDER_COUNT } from '@doughkeep/core/orders';
 import {
   acceptRows,
@@ -33,6 +34,14 @@ function createActions({ set, get, services: { device, ids } }) {
     set(({ draftOrders }) => ({ draftOrders: getNewDrafts(draftOrders, ...changeArguments) }));
   }
 
+  /** Each format is one document, so that Review finds the orders that two formats both hold. */
+  function createFileDrafts(orders) {
+    const options = { currency: get().profile.currency, createId: ids.createId };
+    return [...groupByKey(orders, (order) => order.format).values()].flatMap((formatOrders) =>
+      createDraftOrders(formatOrders, { ...options, documentId: ids.createId() }),
+    );
+  }
+
   return {
     /**
      * Adds the orders of export files, or none when the files alone pass MAX_ORDER_COUNT.
@@ -51,16 +60,9 @@ function createActions({ set, get, services: { device, ids } }) {
       const isOverLimit = importedOrders.length > MAX_ORDER_COUNT;
       // "Delete everything" replaces the profile.
       if (!isOverLimit && get().profile.id === profile.id) {
-        const draftOptions = {
-          documentId: ids.createId(),
-          currency: get().profile.currency,
-          createId: ids.createId,
-        };
-        changeDrafts((drafts) =>
-          carryYears([...drafts, ...createDraftOrders(orders, draftOptions)], get().orders),
-        );
+        changeDrafts((drafts) => carryYears([...drafts, ...createFileDrafts(orders)], get().orders));
       }
-      const omitsFees = orders.some((order) => order.service === 'doordash');
+      const omitsFees = orders.some((order) => order.format === 'doordash');
       return { orderCount: orders.length, isOverLimit, omitsFees, failures };
     },
 

@@ -61,6 +61,17 @@ test('only 30 screenshots are queued when the picker returns more', async () => 
   expect(screen.getByText('0 of 30 done')).toBeOnTheScreen();
 });
 
+test('"Choose a file" is busy before parsing starts', async () => {
+  const { services } = await renderApp({ route: 'FileImport' });
+  const file = createPickedFile('');
+  file.readBytes.mockReturnValue(new Promise(() => {}));
+  services.documents.pickFiles.mockResolvedValue([file]);
+
+  await pressControl('Choose a file');
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeBusy();
+});
+
 test('a file that is not an export is explained', async () => {
   const { services } = await renderApp({ route: 'FileImport' });
   services.documents.pickFiles.mockResolvedValue([createPickedFile('Date,Payee')]);

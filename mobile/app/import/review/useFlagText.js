@@ -9,6 +9,7 @@ const DOUBT_MESSAGES = {
   sum_mismatch: 'The receipt’s lines don’t add up to this total.',
   ambiguous_date: 'We’re not sure about the date.',
   ambiguous_total: 'We’re not sure about the total.',
+  possibly_merged: 'The file has no time for it, so it may be several orders in one.',
   ambiguous_fees: 'Its fees may include tax.',
 };
 

@@ -112,6 +112,20 @@ test('importing a file twice adds its orders once', async () => {
   expect(store.getState().orders).toHaveLength(3);
 });
 
+test('an order in both Uber Eats formats of one selection is stored once', async () => {
+  const { store } = await launchStore();
+  const legacyFile = createPickedFile(
+    'Order ID,Order Time,Order Status,Order Price,Currency\no-1,2026-03-15 04:10:40 +0000 UTC,completed,20,USD',
+  );
+
+  await store.getState().importFiles([createUberFile(1), legacyFile]);
+  store.getState().confirmImport();
+
+  expect(store.getState().orders).toMatchObject([
+    { time: '23:41', file_instant: '2026-03-15T04:10:00.000Z' },
+  ]);
+});
+
 test('a file that finishes loading after deleteEverything adds no drafts', async () => {
   const { store } = await launchStore();
 
