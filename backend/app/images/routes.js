@@ -20,13 +20,15 @@ function createImageQuota(server, imageRateLimit) {
   };
 }
 
+export async function readerRoutes(server, { orderReader }) {
+  // 200 { provider_name }: who receives images besides this backend, or null.
+  server.get('/reader', async () => ({ provider_name: orderReader.providerName }));
+}
+
 /** The routes that receive images. They share one rate limit, counted in images rather than requests. */
 export async function imageRoutes(server, { orderReader, imageRateLimit }) {
   await server.register(multipart);
   server.decorate('consumeImageQuota', createImageQuota(server, imageRateLimit));
-
-  // 200 { provider_name }: who receives images besides this backend, or null.
-  server.get('/reader', async () => ({ provider_name: orderReader.providerName }));
 
   await server.register(extractRoutes, { orderReader });
   await server.register(mealsRoutes, { orderReader });

@@ -21,6 +21,12 @@ test("GET /reader returns the reader's provider name", async (t) => {
   assert.deepEqual((await server.inject('/reader')).json(), { provider_name: 'Example Vision' });
 });
 
+test('GET /reader ignores an invalid session token', async (t) => {
+  const { server } = await createTestServer(t, testDatabase);
+
+  assertOutcome(await server.inject({ url: '/reader', headers: { authorization: 'Bearer expired' } }), '200');
+});
+
 test('POST /extract gives each order and failure the index of its image', async (t) => {
   const orderReader = createFakeOrderReader({
     readOrders: async (image) =>
