@@ -78,6 +78,12 @@ test('recognizeText restores umlauts', async () => {
   assert.deepEqual(await readTexts(await renderTextImage(lines)), lines);
 });
 
+test('recognizeText adds no umlaut to a vowel under overhanging letters', async () => {
+  const image = await renderTextImage(['<span letter_spacing="-1000">SUBWAY</span>']);
+
+  assert.deepEqual(await readTexts(image), ['SUBWAY']);
+});
+
 test('recognizeText omits a struck-through price', async () => {
   const image = await renderTextImage(['<s>£24.70</s> £23.09']);
 
@@ -111,6 +117,15 @@ for (const [edge, rows] of Object.entries({ top: { top: 0, height: 50 }, bottom:
     );
   });
 }
+
+test('recognizeText does not set isCutOff on a line of two font sizes', async () => {
+  const image = await renderTextImage(['<span size="75%">22/12/2026</span> Delivered']);
+
+  assert.deepEqual(
+    (await readTextBoxes(image)).map(({ isCutOff }) => isCutOff),
+    [false],
+  );
+});
 
 test('recognizeText starts a text box within 1 pixel of its ink', async () => {
   const [{ left, top }] = await readTextBoxes(await renderTextImage(['Burger King']));

@@ -21,7 +21,7 @@ function isInSameWord(skippedGlyph, glyph, lineHeight) {
   return -measureHorizontalOverlap(skippedGlyph, glyph) <= maxGap * lineHeight;
 }
 
-function findSkippedGlyphs(characters, glyphs) {
+export function findSkippedGlyphs(characters, glyphs) {
   return glyphs.filter((glyph, index) => {
     if (findReadings(characters, glyph).length > 0) return false;
     // Positions are approximate, so the glyph's character may have been assigned to a neighbour.

@@ -8,7 +8,8 @@ import { INK_THRESHOLD } from './extractInk.js';
 
 const CLOSED_TOP_PATTERN = /[0235789BCDEFGOPRS]/;
 const CLOSED_BOTTOM_PATTERN = /[023568BCDEGLOSUceos]/;
-const TALL_PATTERN = /[\dA-Zbdfhkl]/;
+// J, Q and f descend below the baseline in some fonts.
+const TALL_PATTERN = /[\dA-IK-PR-Zbdhkl]/;
 const SHORT_PATTERN = /[aemnru]/;
 
 // Without their tops, 0 reads as U and 7 as a slash. "500/-" is a whole amount in Indian notation.
@@ -40,9 +41,9 @@ function hasOpenEdge(ink, glyphs, edge) {
 }
 
 function hasClippedAscenders(characters) {
-  const tallHeight = calculateQuantile(selectGlyphs(characters, TALL_PATTERN).map(getHeight), 0.5);
-  const shortHeight = calculateQuantile(selectGlyphs(characters, SHORT_PATTERN).map(getHeight), 0);
-  return shortHeight > MAX_X_HEIGHT_RATIO * tallHeight;
+  const maxTallHeight = calculateQuantile(selectGlyphs(characters, TALL_PATTERN).map(getHeight), 1);
+  const minShortHeight = calculateQuantile(selectGlyphs(characters, SHORT_PATTERN).map(getHeight), 0);
+  return minShortHeight > MAX_X_HEIGHT_RATIO * maxTallHeight;
 }
 
 function hasFlattenedDigits(characters) {

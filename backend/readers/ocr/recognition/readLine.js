@@ -1,7 +1,7 @@
 import { restoreCurrencySymbols } from '../symbols/restoreCurrencySymbols.js';
-import { findReadings, isDigit, isDoubtful, joinCharacters } from './characters.js';
+import { isDigit, isDoubtful, joinCharacters } from './characters.js';
 import { findStruckGlyphs } from './findStruckGlyphs.js';
-import { flagGlyphMismatches } from './flagGlyphMismatches.js';
+import { findSkippedGlyphs, flagGlyphMismatches } from './flagGlyphMismatches.js';
 import { readCharacters } from './readCharacters.js';
 import { resolveHomoglyphs } from './resolveHomoglyphs.js';
 import { restoreSpaces } from './restoreSpaces.js';
@@ -39,7 +39,7 @@ function isNarrowReadingReliable(characters, { glyphs }) {
   if (digits.length === 0) return characters.length > 0;
   return (
     digits.every(({ confidence }) => confidence >= MIN_DIGIT_CONFIDENCE) &&
-    glyphs.every((glyph) => findReadings(characters, glyph).length > 0) &&
+    findSkippedGlyphs(characters, glyphs).length === 0 &&
     !SINGLE_DECIMAL_PATTERN.test(joinCharacters(characters))
   );
 }
@@ -65,7 +65,8 @@ async function readAtScale(line, horizontalScale, resources) {
 }
 
 /**
- * Reads a line narrowed, and again at greater widths while the result is in doubt. Struck-through prices are left out.
+ * Reads a line narrowed, and again at greater widths while the result is in doubt.
+ * Struck-through prices are left out.
  *
  * @returns {Promise<import('./characters.js').Character[]>}
  */
