@@ -24,6 +24,7 @@ export async function startBackendProcess(environment) {
 
   return {
     origin: await waitForLogMessage(/http:\S+/),
+    processId: childProcess.pid,
     async beginShutdown() {
       childProcess.kill('SIGTERM');
       await waitForLogMessage(/shutting down/);
