@@ -7,6 +7,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { AppText, Heading } from './AppText';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { EqualRow, Row } from './Layout';
@@ -88,6 +89,7 @@ export function BottomSheet({ title, footer, hasUnsavedChanges, isScrollable = t
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </SheetModal>
   );
 }
