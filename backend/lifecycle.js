@@ -1,6 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 
-// Matches the app's request timeout: no client waits for a response after this.
+// Matches the app's default request timeout.
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 /** Listens until a termination signal or an uncaught error, then finishes the requests in progress. */
@@ -9,7 +9,13 @@ export async function startServer(server, { host, port }) {
   server.addHook('onResponse', async () => {
     if (!server.server.listening) server.server.closeIdleConnections();
   });
-  await server.listen({ host, port });
+  await server.listen({ host, port }).catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(
+      `Port ${port} is in use. Stop the process that listens on it, or set PORT to a free port ` +
+        "and the app's EXPO_PUBLIC_BACKEND_URL to match.",
+    );
+  });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ signal, err }) => {
     if (err) server.log.fatal({ err }, 'uncaught error');
     server.log.info({ signal }, 'shutting down');

@@ -67,7 +67,8 @@ export async function runWithConnection(databaseUrl, runQueries) {
   await client.connect().catch((error) => {
     throw new Error(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} as user ${client.user} ` +
-        `(${error.message || error.code}). Start PostgreSQL, or set DATABASE_URL to its address.`,
+        `(${error.message || error.code}). Check that it is running, and set DATABASE_URL to ` +
+        'postgres://user:password@host:port/database with its address and credentials.',
     );
   });
   try {

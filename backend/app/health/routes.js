@@ -7,8 +7,9 @@ export async function healthRoutes(server, { database, orderReader }) {
 
   // Readiness: 200; 503 database_unavailable, reader_unavailable.
   server.get('/health/ready', async () => {
-    if (!orderReader.isReady())
+    if (!orderReader.isReady()) {
       throw new HttpError(503, 'reader_unavailable', 'The image reader is not ready.');
+    }
     await database.execute(sql`select 1`);
     return { status: 'ready' };
   });

@@ -58,7 +58,7 @@ export function renderCodeForm({ email, errorMessage }) {
     contentHtml: `
       <form method="post" action="confirm-deletion">
         ${hiddenEmailHtml}${fieldHtml}
-        <p class="hint">Your account and backup are erased straight away. This can’t be undone.</p>
+        <p class="hint">Your account and backup are erased right away. This can’t be undone.</p>
         <button class="danger">Delete my account</button>
         <button class="secondary" formaction="delete-account" formnovalidate>Send a new code</button>
         <a class="button plain" href="delete-account">Use another address</a>

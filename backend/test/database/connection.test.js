@@ -27,7 +27,8 @@ test('runWithConnection names the address and DATABASE_URL but not the password'
   await assert.rejects(runWithConnection(`postgres://maya:secret@127.0.0.1:${port}/doughkeep`, assert.fail), {
     message:
       `Cannot connect to PostgreSQL at 127.0.0.1:${port} as user maya (Connection terminated unexpectedly). ` +
-      'Start PostgreSQL, or set DATABASE_URL to its address.',
+      'Check that it is running, and set DATABASE_URL to postgres://user:password@host:port/database ' +
+      'with its address and credentials.',
   });
 });
 

@@ -15,6 +15,19 @@ test('the production entry exits with the names of missing variables', () => {
   );
 });
 
+test('the production entry exits with the name of PORT when the port is in use', async (context) => {
+  const { url, drop } = await createTemporaryDatabase();
+  context.after(drop);
+  const { port, environment, stop } = await startSmtpServer(assert.fail);
+  context.after(stop);
+  const env = { DATABASE_URL: url, ...environment, HOST: '127.0.0.1', PORT: port };
+
+  const { status, stderr } = spawnSync(process.execPath, [ENTRY_PATH], { env, encoding: 'utf8' });
+
+  assert.equal(status, 1);
+  assert.match(stderr, new RegExp(`Port ${port} is in use.+set PORT`));
+});
+
 test('on SIGTERM the production entry finishes the request in progress and exits with 0', async (context) => {
   const { url, drop } = await createTemporaryDatabase();
   context.after(drop);
