@@ -15,7 +15,8 @@ export async function deleteBackup(database, userId) {
 
 /**
  * Replaces the backup when `baseRevision` is its revision (0 for none), and returns the new revision.
- * A retry of the request that stored the current backup returns that backup's revision.
+ * A duplicate of the request that stored the current backup stores nothing and returns that revision.
+ * @returns {Promise<{ revision: number, isDuplicate: boolean }>}
  */
 export function saveBackup(database, { userId, baseRevision, requestId = null, dataJson, now }) {
   return runTransaction(database, async (transaction) => {
@@ -26,7 +27,9 @@ export function saveBackup(database, { userId, baseRevision, requestId = null, d
       .where(eq(backups.userId, userId));
     const currentRevision = currentBackup?.revision ?? 0;
 
-    if (requestId && requestId === currentBackup?.requestId) return currentRevision;
+    if (requestId && requestId === currentBackup?.requestId) {
+      return { revision: currentRevision, isDuplicate: true };
+    }
     if (baseRevision !== currentRevision) {
       throw new HttpError(
         409,
@@ -40,6 +43,6 @@ export function saveBackup(database, { userId, baseRevision, requestId = null, d
     const columns = { revision, requestId, dataJson, updatedAt: now };
     if (currentBackup) await transaction.update(backups).set(columns).where(eq(backups.userId, userId));
     else await transaction.insert(backups).values({ userId, ...columns });
-    return revision;
+    return { revision, isDuplicate: false };
   });
 }

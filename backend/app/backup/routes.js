@@ -29,7 +29,7 @@ function serializeData(data) {
 }
 
 export async function backupRoutes(server, { database, clock }) {
-  // 200 { revision }; 409 backup_conflict; 413 payload_too_large.
+  // 200 { revision, is_duplicate }; 409 backup_conflict; 413 payload_too_large.
   server.put('/backup', uploadOptions, async ({ body, session }) => {
     const dataJson = serializeData(body.data);
     if (Buffer.byteLength(dataJson) > MAX_BACKUP_BYTES) {
@@ -39,14 +39,14 @@ export async function backupRoutes(server, { database, clock }) {
         `data must be at most ${MAX_BACKUP_BYTES} bytes of JSON.`,
       );
     }
-    const revision = await saveBackup(database, {
+    const { revision, isDuplicate } = await saveBackup(database, {
       userId: session.userId,
       baseRevision: body.base_revision,
       requestId: body.request_id,
       dataJson,
       now: clock.getNow(),
     });
-    return { revision };
+    return { revision, is_duplicate: isDuplicate };
   });
 
   // 200 { revision, updated_at, data }; 404 backup_not_found.

@@ -3,6 +3,7 @@ import moneyBag from '@iconify-icons/fluent-emoji-flat/money-bag';
 import parcel from '@iconify-icons/fluent-emoji-flat/package';
 import receipt from '@iconify-icons/fluent-emoji-flat/receipt';
 import { useState } from 'react';
+import { OfflineNotice } from '@/app/auth/OfflineNotice';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FactList } from '@/components/FactList';
@@ -13,7 +14,6 @@ import { StateMessage } from '@/components/StateMessage';
 import { useAppStore } from '@/context/StoreContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
-import { OfflineNotice } from '../auth/OfflineNotice';
 import { BackUpButton } from './BackUpButton';
 import { BackupFailureNotice } from './BackupFailureNotice';
 import { DailyBackupSwitch } from './DailyBackupSwitch';
@@ -24,7 +24,8 @@ const FACTS = [
     icon: 'cloud-done-outline',
     tint: 'tintBlue',
     title: 'Saved on our server',
-    subtitle: 'Orders, estimate, check-ins, goals and their photos, block, budget and settings.',
+    subtitle:
+      'Orders, estimate, check-ins, goals and their photos, block, budget, kitchen lists and settings.',
   },
   {
     icon: 'phone-portrait-outline',

@@ -1,6 +1,7 @@
 /** Builds and validates the `data` of a backup: `{version, fields, photos}`. See docs/accounts.md. */
 import { MAX_BACKUP_BYTES } from '@doughkeep/core/accounts';
 import { z } from 'zod';
+import { fridgeSlice } from '../cook/fridgeSlice';
 import { recipesSlice } from '../cook/recipesSlice';
 import { checkInSlice } from '../habit/checkInSlice';
 import { goalSlice } from '../habit/goalSlice';
@@ -21,12 +22,16 @@ const fieldsSchema = z.object({
     reminder_time: true,
     created_at: true,
   }),
-  ...ordersSlice.schemas,
-  ...spendingSlice.schemas,
-  ...checkInSlice.schemas,
-  ...goalSlice.schemas,
-  ...PLUS_BACKUP_SCHEMAS,
+  orders: ordersSlice.schemas.orders,
+  estimate: spendingSlice.schemas.estimate,
+  dailySpendBasis: spendingSlice.schemas.dailySpendBasis,
+  historyStatus: spendingSlice.schemas.historyStatus,
+  checkIns: checkInSlice.schemas.checkIns,
+  goals: goalSlice.schemas.goals,
   isVegetarian: recipesSlice.schemas.isVegetarian,
+  shoppingLists: recipesSlice.schemas.shoppingLists,
+  kitchenIngredientIds: fridgeSlice.schemas.kitchenIngredientIds,
+  ...PLUS_BACKUP_SCHEMAS,
 });
 
 const versionSchema = z.int().positive();

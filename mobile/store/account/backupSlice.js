@@ -20,27 +20,27 @@ function createActions({ set, get, services: { accountApi, clock, ids, photos } 
     scope.setIfCurrent({ backupStatus: { ...get().backupStatus, ...changes } });
   }
 
-  async function uploadData(scope, data, requestId) {
+  async function uploadData(scope, data) {
+    // Repeating the id of an unanswered request avoids a conflict with this device's own upload.
+    const requestId = get().backupStatus.pending_request_id ?? ids.createId();
     updateStatus(scope, { pending_request_id: requestId });
     await get().saveState();
     scope.assertCurrent();
     const upload = { base_revision: get().backupStatus.revision, request_id: requestId, data };
-    const { revision } = await accountApi.uploadBackup(upload);
+    const { revision, is_duplicate: isDuplicate } = await accountApi.uploadBackup(upload);
     updateStatus(scope, { revision, pending_request_id: null });
+    // The backend still holds the data of the unanswered request, so `data` follows under a new id.
+    if (isDuplicate) await uploadData(scope, data);
   }
 
   async function uploadBackup(scope) {
     try {
-      const data = await buildBackupData(get(), photos);
-      // Repeating an unanswered request yields its revision instead of a conflict with this device's own
-      // upload. The backend then still holds that request's data, so the current data follows under a new id.
-      const { pending_request_id: pendingRequestId } = get().backupStatus;
-      if (pendingRequestId !== null) await uploadData(scope, data, pendingRequestId);
-      await uploadData(scope, data, ids.createId());
+      await uploadData(scope, await buildBackupData(get(), photos));
     } catch (error) {
-      const code = getFailureCode(error);
-      updateStatus(scope, { failure: { code, failed_at: toInstant(clock.getNow()) } });
-      return code;
+      const failure = { code: getFailureCode(error), failed_at: toInstant(clock.getNow()) };
+      // A 401 is reported by the sign-in screen, and must not delay the backup after that sign-in.
+      if (error.status !== 401) updateStatus(scope, { failure });
+      return failure.code;
     }
     updateStatus(scope, {
       backed_up_at: toInstant(clock.getNow()),
@@ -51,7 +51,7 @@ function createActions({ set, get, services: { accountApi, clock, ids, photos } 
   }
 
   return {
-    /** Resolves the failure code, which backupStatus also records, or null on success. */
+    /** Resolves the failure code, or null on success. */
     backUpData: () => enqueueAccountTask(uploadBackup),
 
     /** Like backUpData, in place of the `revision` that the user chose to discard. A later one conflicts. */

@@ -27,6 +27,9 @@ function buildRestoredState(state, fields, newNamesByName) {
       ...goal,
       photo_file_name: newNamesByName.get(goal.photo_file_name) ?? null,
     })),
+    // These announce results for the check-ins and the kitchen that the backup replaces.
+    reachedMilestone: null,
+    photoIngredientIds: null,
   };
 }
 

@@ -49,13 +49,13 @@ export function createFakeAccountBackend({ clock }) {
       findGroup(({ id, users }) => id === groupId && users.has(user)).users.delete(user);
     },
     uploadBackup(user, { base_revision: baseRevision, request_id: requestId, data }) {
-      if (requestId === user.backup?.requestId) return { revision: user.backup.revision };
+      if (requestId === user.backup?.requestId) return { revision: user.backup.revision, is_duplicate: true };
       if (baseRevision !== (user.backup?.revision ?? 0)) {
         throw new ApiError({ code: 'backup_conflict', status: 409 });
       }
       lastRevision += 1;
       user.backup = { revision: lastRevision, requestId, updated_at: toInstant(clock.getNow()), data };
-      return { revision: lastRevision };
+      return { revision: lastRevision, is_duplicate: false };
     },
     fetchBackup(user) {
       if (!user.backup) throw new ApiError({ code: 'backup_not_found', status: 404 });

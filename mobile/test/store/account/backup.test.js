@@ -6,6 +6,8 @@ import {
   failNextRequest,
   findBackendUser,
   launchSignedInStore,
+  revokeSessions,
+  signIn,
   switchToOtherAccount,
 } from '../../support/accountHelpers';
 import { flushPromises, restartStore } from '../../support/launchStore';
@@ -36,8 +38,10 @@ describe('contents', () => {
       'gymMode',
       'historyStatus',
       'isVegetarian',
+      'kitchenIngredientIds',
       'orders',
       'profile',
+      'shoppingLists',
     ]);
   });
 
@@ -117,6 +121,16 @@ describe('automatic backup', () => {
     },
   );
 
+  test('an upload that got a 401 is repeated at the next sign-in', async () => {
+    const app = await launchWithBackup();
+    revokeSessions(app);
+    await advanceClock(app, { days: 1 });
+
+    await signIn(app);
+
+    expect(findBackendUser(app).backup.revision).toBe(2);
+  });
+
   test('deleteBackup ends it', async () => {
     const app = await launchWithBackup();
     await app.store.getState().deleteBackup();
@@ -161,6 +175,16 @@ describe('revisions', () => {
     await app.store.getState().backUpData();
 
     expect(findBackendUser(app).backup.data.fields.checkIns).toHaveLength(24);
+  });
+
+  test('a retry after a request that the backend did not store uploads once', async () => {
+    const app = await launchSignedInStore();
+    failNextRequest(app.services.accountApi.uploadBackup);
+    await app.store.getState().backUpData();
+
+    await app.store.getState().backUpData();
+
+    expect(findBackendUser(app).backup.revision).toBe(1);
   });
 
   test('backUpData does not replace the backup of another device', async () => {

@@ -32,6 +32,17 @@ test('restored orders, check-ins and goals equal the originals after a restart',
   expect((await restartStore(target)).store.getState()).toMatchObject({ orders, checkIns, goals });
 });
 
+test('a restore replaces the kitchen together with its photo result', async () => {
+  const { source, target } = await launchDevices('streak', 'subscriber');
+  source.store.getState().toggleKitchenIngredient('rice');
+  await source.store.getState().backUpData();
+  target.store.setState({ kitchenIngredientIds: ['milk'], photoIngredientIds: ['milk'] });
+
+  await restoreBackup(target);
+
+  expect(target.store.getState()).toMatchObject({ kitchenIngredientIds: ['rice'], photoIngredientIds: null });
+});
+
 test('a restore replaces the goal photos of the device', async () => {
   const { target } = await launchDevices('streak', 'subscriber');
 
