@@ -7,6 +7,7 @@ import { useAppStore } from '@/context/StoreContext';
 export function useDisplayNameForm({ onSubmitted }) {
   const savedDisplayName = useAppStore((state) => state.account?.display_name);
   const setDisplayName = useAppStore((state) => state.setDisplayName);
+  const refreshGroups = useAppStore((state) => state.refreshGroups);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ displayName: displayNameSchema })),
     defaultValues: { displayName: savedDisplayName ?? '' },
@@ -14,6 +15,7 @@ export function useDisplayNameForm({ onSubmitted }) {
 
   function saveDisplayName({ displayName }) {
     setDisplayName(displayName);
+    refreshGroups();
     onSubmitted();
   }
 

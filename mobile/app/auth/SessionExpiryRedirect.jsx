@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
+import { navigationRef } from '@/app/navigationRef';
 import { useAppStore } from '@/context/StoreContext';
-import { navigationRef } from '../navigationRef';
 
 /** Opens sign-in above the current screen when the backend rejects the session. */
 export function SessionExpiryRedirect() {

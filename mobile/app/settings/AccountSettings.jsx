@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { OfflineNotice } from '@/app/auth/OfflineNotice';
+import { PendingDeletionNotice } from '@/app/auth/PendingDeletionNotice';
+import { SignOutSheet } from '@/app/auth/SignOutSheet';
+import { BackUpButton } from '@/app/backup/BackUpButton';
+import { BackupFailureNotice } from '@/app/backup/BackupFailureNotice';
 import { ListItem, ListSection } from '@/components/ListSection';
 import { useAccount } from '@/hooks/useAccount';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
-import { OfflineNotice } from '../auth/OfflineNotice';
-import { PendingDeletionNotice } from '../auth/PendingDeletionNotice';
-import { SignOutSheet } from '../auth/SignOutSheet';
-import { BackUpButton } from '../backup/BackUpButton';
-import { BackupFailureNotice } from '../backup/BackupFailureNotice';
 
 export function AccountSettings() {
   const navigation = useNavigation();

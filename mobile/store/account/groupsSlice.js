@@ -3,22 +3,34 @@ import { toInstant } from '@doughkeep/core/dates';
 import { getFailureCode } from './AccountError';
 import { createAccountScope, groupSchema } from './accountState';
 
+/** True when another device of the user has sent a figure after the `sentMember` of this one. */
+function isOwnFigureOverwritten(group, sentMember) {
+  if (sentMember === null) return false;
+  const { money_kept: moneyKept } = group.members[group.current_member_index];
+  return moneyKept !== sentMember.money_kept || group.currency !== sentMember.currency;
+}
+
 function createActions({ set, get, services: { accountApi, clock } }) {
   let latestRefreshId = 0;
 
+  async function fetchLeaderboards(scope) {
+    // The leaderboards must include the user's own latest figure, in the user's currency.
+    await get().syncMember();
+    scope.assertCurrent();
+    const { groups } = await accountApi.listGroups();
+    scope.assertCurrent();
+    const leaderboards = await Promise.all(groups.map((group) => accountApi.fetchGroup(group.id)));
+    return groupSchema.array().parse(leaderboards);
+  }
+
   async function fetchGroupsState(scope) {
     try {
-      // The leaderboards must include the user's own latest figure, in the user's currency.
-      await get().syncMember();
-      scope.assertCurrent();
-      const { groups } = await accountApi.listGroups();
-      scope.assertCurrent();
-      const leaderboards = await Promise.all(groups.map((group) => accountApi.fetchGroup(group.id)));
-      return {
-        groups: groupSchema.array().parse(leaderboards),
-        groupsFetchedAt: toInstant(clock.getNow()),
-        groupsFailureCode: null,
-      };
+      let groups = await fetchLeaderboards(scope);
+      if (groups.some((group) => isOwnFigureOverwritten(group, get().sentMember))) {
+        scope.setIfCurrent({ sentMember: null });
+        groups = await fetchLeaderboards(scope);
+      }
+      return { groups, groupsFetchedAt: toInstant(clock.getNow()), groupsFailureCode: null };
     } catch (error) {
       // A 401 is reported by the sign-in screen.
       return { groupsFailureCode: error.status === 401 ? null : getFailureCode(error) };

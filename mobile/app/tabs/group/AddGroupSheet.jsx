@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { OfflineNotice } from '@/app/auth/OfflineNotice';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -9,7 +10,6 @@ import { useServices } from '@/context/ServicesContext';
 import { useAppStore } from '@/context/StoreContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useGroupForm } from '@/hooks/useGroupForm';
-import { OfflineNotice } from '../../auth/OfflineNotice';
 import { DisplayNameField } from './DisplayNameField';
 
 const MODE_OPTIONS = [

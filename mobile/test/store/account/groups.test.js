@@ -106,6 +106,15 @@ test('a sign-in during onboarding does not replace money_kept with 0', async () 
   expect(findBackendUser(app).member.money_kept).toBe(460_00);
 });
 
+test('refreshGroups ranks the money_kept of this device after another device has sent its own', async () => {
+  const app = await launchMember();
+  await launchSignedInStore({ services: createSecondDevice(app), scenario: 'four-day-streak' });
+
+  await app.store.getState().refreshGroups();
+
+  expect(app.store.getState().groups[0].members).toEqual([{ display_name: 'Sam', money_kept: 460_00 }]);
+});
+
 test('a failed refresh keeps the last known groups', async () => {
   const { store, services } = await restartStore(await launchMember());
   failNextRequest(services.accountApi.listGroups);
