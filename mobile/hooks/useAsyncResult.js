@@ -5,7 +5,7 @@ const LOADING_RESULT = { status: 'loading', value: null };
 /**
  * Calls `loadValue`, whose identity must be stable, on mount and on each `retryLoad`.
  *
- * @returns {{status: 'loading'|'ready'|'failed', value: *, retryLoad: Function}}
+ * @returns {{status: 'loading'|'ready'|'failed', value: *, error?: Error, retryLoad: Function}}
  */
 export function useAsyncResult(loadValue) {
   const [result, setResult] = useState(LOADING_RESULT);
@@ -15,7 +15,7 @@ export function useAsyncResult(loadValue) {
     if (!isLoading) return;
     loadValue().then(
       (value) => setResult({ status: 'ready', value }),
-      () => setResult({ status: 'failed', value: null }),
+      (error) => setResult({ status: 'failed', value: null, error }),
     );
   }, [isLoading, loadValue]);
 
