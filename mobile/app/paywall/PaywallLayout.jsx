@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { IllustrationDisc } from '@/components/Illustration';
 import { Column, Row } from '@/components/Layout';
 import { SCREEN_CONTENT_STYLE } from '@/components/Screen';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { RADII, SPACING } from '@/constants/theme';
 import { ThemeProvider, useTheme } from '@/context/ThemeContext';
 
@@ -35,10 +36,11 @@ function PaywallHeader({ isCompact, onClose }) {
   );
 }
 
-/** A yellow header above a panel that follows the color scheme. The children scroll above the `footer`. */
+/** A yellow header above a panel that follows the color scheme. With large text, the `footer` scrolls too. */
 export function PaywallLayout({ isCompact, footer, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.page, { backgroundColor: colors.brand, paddingTop: insets.top }]}>
@@ -47,8 +49,11 @@ export function PaywallLayout({ isCompact, footer, onClose, children }) {
         <PaywallHeader isCompact={isCompact} onClose={onClose} />
       </ThemeProvider>
       <View style={[styles.panel, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
-        <ScrollView contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}>{children}</ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <ScrollView contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}>
+          {children}
+          {hasLargeText && <View>{footer}</View>}
+        </ScrollView>
+        {!hasLargeText && <View style={styles.footer}>{footer}</View>}
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { StateMessage } from '@/components/StateMessage';
 import { showToast } from '@/components/ToastHost';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useServices } from '@/context/ServicesContext';
 import { useAppStore } from '@/context/StoreContext';
 import { useAsyncResult } from '@/hooks/useAsyncResult';
@@ -36,7 +37,8 @@ function useSubscriberRedirect(navigation, nextRoute) {
 
 export function PaywallScreen({ navigation, route }) {
   const { billing } = useServices();
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const hasLargeText = useHasLargeText();
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const isPending = useAppStore((state) => state.purchaseStatus === 'pending');
   const dismissPurchaseOutcome = useAppStore((state) => state.dismissPurchaseOutcome);
   const abandonPendingPurchase = useAppStore((state) => state.abandonPendingPurchase);
@@ -49,7 +51,7 @@ export function PaywallScreen({ navigation, route }) {
     [dismissPurchaseOutcome, navigation],
   );
 
-  const layoutProps = { isCompact, onClose: () => navigation.goBack() };
+  const layoutProps = { isCompact: isShortWindow || hasLargeText, onClose: () => navigation.goBack() };
 
   if (isPending) {
     return (
@@ -80,12 +82,13 @@ export function PaywallScreen({ navigation, route }) {
     </>
   );
 
-  // A short window shows the plans first, so that both prices are visible without scrolling.
+  // A short window shows both prices without scrolling. With large text, they stay next to the footer.
+  const arePlansFirst = isShortWindow && !hasLargeText;
   return (
     <PaywallLayout footer={footer} {...layoutProps}>
-      {!isCompact && <PlusFeatures />}
+      {!arePlansFirst && <PlusFeatures />}
       <PlanOptions status={status} plans={plans} selectedPlan={selectedPlan} onSelect={setChosenPlan} />
-      {isCompact && <PlusFeatures />}
+      {arePlansFirst && <PlusFeatures />}
     </PaywallLayout>
   );
 }

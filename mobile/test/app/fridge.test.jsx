@@ -64,6 +64,16 @@ describe('photo result', () => {
     expect(services.readerApi.suggestMeals).toHaveBeenCalledTimes(1);
   });
 
+  test('"Pick ingredients instead" opens the picker when meal ideas already exist', async () => {
+    const { store, services } = await renderApp({ scenario: 'kitchen-stocked', route: 'Fridge' });
+    services.readerApi.suggestMeals.mockReturnValue(new Promise(() => {}));
+    await applyChange(() => store.getState().submitFridgePhoto('file:///fridge.jpg'));
+
+    await pressControl('Pick ingredients instead');
+
+    expect(screen.getByRole('checkbox', { name: 'Eggs' })).toBeChecked();
+  });
+
   test('"Try again" resends a photo that timed out', async () => {
     const { services } = await renderCookTab();
     services.readerApi.suggestMeals.mockRejectedValueOnce({ code: 'timeout' });

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { FOOD_ILLUSTRATIONS } from '@/constants/foodIllustrations';
 import { useWeeklyFakeaways } from '@/hooks/useRecipeSuggestions';
 import { FakeawayCosts } from './FakeawayCosts';
@@ -14,19 +15,15 @@ import { VegetarianChip } from './VegetarianChip';
 
 export function CookScreen({ navigation }) {
   const { currentFakeaway, previousFakeaway } = useWeeklyFakeaways();
+  const hasLargeText = useHasLargeText();
 
   function openRecipe(recipe) {
     navigation.navigate('Recipe', { recipeId: recipe.id });
   }
 
-  const header = (
-    <TabHeader title="Cook">
-      <VegetarianChip />
-    </TabHeader>
-  );
-
   return (
-    <Screen header={header}>
+    <Screen header={<TabHeader title="Cook">{!hasLargeText && <VegetarianChip />}</TabHeader>}>
+      {hasLargeText && <VegetarianChip />}
       <Card background="tintOrange">
         <Badge label="Fakeaway of the week" />
         <RecipeSummary recipe={currentFakeaway} />

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { ProviderConsent } from '@/app/import/ProviderConsent';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAppStore } from '@/context/StoreContext';
 import { useFridgePhoto } from '@/hooks/useFridgePhoto';
 import { useKitchen } from '@/hooks/useKitchen';
-import { ProviderConsent } from '../../../import/ProviderConsent';
 import { IngredientPicker } from './IngredientPicker';
 import { MealIdeas } from './MealIdeas';
 import { PendingPhotoCard } from './PendingPhotoCard';
@@ -32,6 +32,11 @@ export function FridgeScreen({ navigation }) {
     toggleKitchenIngredient(ingredientId);
   }
 
+  function handleCancelReading() {
+    setIsPicking(true);
+    discardFridgePhoto();
+  }
+
   function handleFinishPicking() {
     setIsPicking(false);
     dismissPhotoResult();
@@ -52,7 +57,7 @@ export function FridgeScreen({ navigation }) {
   if (photo?.status === 'reading' && !isPicking) {
     return (
       <Screen header={header}>
-        <ReadingPhoto photo={photo} onCancel={discardFridgePhoto} />
+        <ReadingPhoto photo={photo} onCancel={handleCancelReading} />
       </Screen>
     );
   }
