@@ -15,3 +15,11 @@ test('a free user goes from Home through the paywall to an active block', async 
 
   await expect(page.getByText('Opens again February 7')).toBeVisible();
 });
+
+test('the preview keeps the subscription and the blocking permission after a reload', async ({ page }) => {
+  await openApp(page, { scenario: 'block', backendUrl: MOCK_BACKEND_URL });
+
+  await openApp(page, { route: 'Block', backendUrl: MOCK_BACKEND_URL });
+
+  await expect(page.getByRole('button', { name: 'Make it longer' })).toBeVisible();
+});

@@ -5,6 +5,7 @@ import { createAppStore, startStore } from '@/store/createAppStore';
 import { createDevServices } from './createDevServices';
 import { DevApp } from './DevApp';
 import { readLaunchOptions } from './readLaunchOptions';
+import { restoreFakes } from './restoreFakes';
 import { loadScenario } from './scenarios';
 
 async function launchApp() {
@@ -13,6 +14,11 @@ async function launchApp() {
   if (now) services.clock.setNow(now);
 
   const store = createAppStore(services);
+  // Subscribing before startStore runs this before the effects that query the fakes.
+  store.subscribe(
+    (state) => state.storageStatus === 'ready',
+    () => restoreFakes(store.getState(), services),
+  );
   startStore(store, services);
   if (scenarioName) await loadScenario(scenarioName, { store, services });
 
