@@ -1,6 +1,7 @@
 import { groupByKey, memoizeFunction } from '../collections/index.js';
 import { addDaysToDate, getWeekStart } from '../dates/index.js';
 import { sumOrderTotals } from '../insights/index.js';
+import { sortNewestFirst } from '../orders/index.js';
 import { findWeeklyBudget } from './budgetChanges.js';
 
 /**
@@ -21,11 +22,6 @@ function getBudgetStatus(spent, budget) {
   return spent * 100 >= budget * BUDGET_WARNING_PERCENT ? 'warning' : 'within';
 }
 
-function compareNewestFirst(first, second) {
-  if (first.date === second.date) return 0;
-  return first.date < second.date ? 1 : -1;
-}
-
 function buildBudgetWeek(startDate, budget, orders) {
   const spent = sumOrderTotals(orders);
   return {
@@ -35,7 +31,7 @@ function buildBudgetWeek(startDate, budget, orders) {
     spent,
     remaining: budget - spent,
     status: getBudgetStatus(spent, budget),
-    orders: [...orders].reverse().sort(compareNewestFirst),
+    orders: sortNewestFirst(orders),
   };
 }
 
