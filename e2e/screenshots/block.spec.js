@@ -46,6 +46,38 @@ captureScreen('block-apps-ios', {
   prepare: (page) => openAsIphone(page, 'LockSelection'),
 });
 
+captureScreen('block-apps-ios-chosen', {
+  scenario: 'lock-selection',
+  async prepare(page) {
+    await callAction(page, 'saveLockSelection', {
+      picked_apps: { token: 'com.dd.doordash', app_count: 3, category_count: 1, website_count: 0 },
+      package_names: [],
+      domains: ['doordash.com'],
+    });
+    await openAsIphone(page, 'LockSelection');
+  },
+});
+
+captureScreen('block-apps-loading', {
+  scenario: 'lock-selection',
+  async prepare(page) {
+    await page.evaluate(() => {
+      globalThis.doughkeep.services.appBlocker.listInstalledApps = () => new Promise(() => {});
+    });
+    await navigateTo(page, 'LockSelection');
+  },
+});
+
+captureScreen('block-apps-failed', {
+  scenario: 'lock-selection',
+  async prepare(page) {
+    await page.evaluate(() => {
+      globalThis.doughkeep.services.appBlocker.listInstalledApps = () => Promise.reject(new Error('failed'));
+    });
+    await navigateTo(page, 'LockSelection');
+  },
+});
+
 captureScreen('block-apps-locked', { scenario: 'block', route: 'LockSelection' });
 
 captureScreen('block-apps-no-match', {

@@ -69,7 +69,9 @@ export function InstalledAppList({ draft }) {
     <FlatList
       data={rows.filter((row) => foldText(row.title).includes(searchText))}
       renderItem={renderRow}
-      ListHeaderComponent={<SearchField label="Search your apps" value={query} onChange={setQuery} />}
+      ListHeaderComponent={
+        status === 'ready' && <SearchField label="Search your apps" value={query} onChange={setQuery} />
+      }
       ListEmptyComponent={<EmptyListMessage status={status} onRetry={retryLoad} />}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"

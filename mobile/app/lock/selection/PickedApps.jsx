@@ -35,7 +35,7 @@ export function PickedApps({ draft }) {
     ? {
         source: locked,
         title: `${formatSelection({ ...EMPTY_SELECTION, picked_apps: pickedApps })} chosen`,
-        message: 'Apple keeps their names private, even from us. Open the list to see or change them.',
+        message: 'Apple hides their names from us.',
       }
     : {
         source: mobilePhone,
