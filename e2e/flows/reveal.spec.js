@@ -17,6 +17,13 @@ test('a horizontal scroll turns the page of the Reveal', async ({ page }) => {
   await expect(page.getByRole('img', { name: 'Page 2 of 4' })).toBeVisible();
 });
 
+test('a double click on the footer button turns one page', async ({ page }) => {
+  await page.getByRole('button', { name: 'Where did it go?' }).dblclick();
+
+  await expect(page.getByRole('button', { name: 'Add a receipt' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('img', { name: 'Page 2 of 4' })).toBeVisible();
+});
+
 test('Share produces a PNG as wide as the character card', async ({ page }, testInfo) => {
   await pressControl(page, 'Where did it go?');
   await pressControl(page, 'What could it have bought?');

@@ -59,7 +59,9 @@ captureScreen('reveal-estimate-errors', {
   },
 });
 
-captureScreen('reveal-estimate-daily-spend', {
+captureScreen('reveal-estimate-daily-spend', { scenario: 'short-history', route: 'Estimate' });
+
+captureScreen('reveal-estimate-beside-orders', {
   scenario: 'large-spending',
   route: 'Estimate',
   prepare: (page) => enterEstimate(page, ['7', '450.000', '2,5']),

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { NoSpendingMessage } from '@/app/spending/NoSpendingMessage';
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { EqualRow } from '@/components/Layout';
 import { Pager } from '@/components/Pager';
 import { BrandScreen, Screen } from '@/components/Screen';
@@ -72,7 +73,7 @@ export function RevealScreen({ navigation, route }) {
     setPageKey(pages[index].key);
   }
 
-  const footer = nextPage ? (
+  const buttons = nextPage ? (
     <Button label={nextPage.openLabel} onPress={() => handleChangePage(pageIndex + 1)} />
   ) : (
     <EqualRow>
@@ -92,7 +93,12 @@ export function RevealScreen({ navigation, route }) {
       <BrandScreen
         background={null}
         header={<RevealHeader pageIndex={pageIndex} pageCount={pages.length} onClose={navigation.goBack} />}
-        footer={footer}
+        footer={
+          <>
+            {buttons}
+            <DoubleTapGuard key={pageKey} />
+          </>
+        }
         isScrollable={false}
       >
         <Pager pageIndex={pageIndex} onChangePage={handleChangePage}>

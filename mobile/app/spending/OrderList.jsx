@@ -13,7 +13,7 @@ function MonthHeader({ title, total }) {
   const { colors } = useTheme();
   const { formatAmount } = useMoney();
   return (
-    <Row justify="space-between" style={[styles.header, { backgroundColor: colors.background }]}>
+    <Row justify="space-between" wrap style={[styles.header, { backgroundColor: colors.background }]}>
       <Heading>{title}</Heading>
       <AppText variant="label" color="textMuted">
         {formatAmount(total)}
@@ -60,6 +60,6 @@ export function OrderList({ sections, onSelectOrder }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.page, paddingBottom: SPACING.gap },
-  header: { paddingVertical: 10 },
+  header: { rowGap: 0, paddingVertical: 10 },
   item: { paddingBottom: 8 },
 });

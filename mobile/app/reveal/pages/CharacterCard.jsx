@@ -10,6 +10,11 @@ import { DARK_COLORS, RADII, SPACING } from '@/constants/theme';
 import { ThemeProvider } from '@/context/ThemeContext';
 import { useIsShortWindow } from '../useIsShortWindow';
 
+/** The card is shared as an image, so it keeps its proportions at any system font scale. */
+function CardText(textProps) {
+  return <AppText align="center" maxFontSizeMultiplier={1.2} {...textProps} />;
+}
+
 function CharacterPortrait({ character: { animal, accessories, colors }, size }) {
   const [topAccessory, bottomAccessory] = accessories.map((name) => REVEAL_ILLUSTRATIONS[name]);
   return (
@@ -35,9 +40,7 @@ export function CharacterCard({ ref, character, statistics, totalLine }) {
       style={[styles.card, isShortWindow && styles.shortCard, { backgroundColor: colors.card }]}
     >
       <ThemeProvider scheme="dark">
-        <AppText variant="label" align="center">
-          My delivery character
-        </AppText>
+        <CardText variant="label">My delivery character</CardText>
         <CharacterPortrait character={character} size={isShortWindow ? 96 : 200} />
         <Column gap={2} style={styles.text}>
           <Figure
@@ -48,31 +51,23 @@ export function CharacterCard({ ref, character, statistics, totalLine }) {
           >
             {name}
           </Figure>
-          <AppText variant={isShortWindow ? 'caption' : 'body'} align="center" style={styles.line}>
+          <CardText variant={isShortWindow ? 'caption' : 'body'} style={styles.line}>
             {line}
-          </AppText>
+          </CardText>
         </Column>
         <Column gap={8} style={styles.statistics}>
           <Row justify="space-evenly" align="flex-start" gap={8}>
             {statistics.map(({ value, label }) => (
               <Column key={label} gap={0} accessible style={styles.statistic}>
-                <AppText
-                  variant={isShortWindow ? 'strong' : 'heading'}
-                  align="center"
-                  allowFontScaling={false}
-                >
-                  {value}
-                </AppText>
-                <AppText variant="caption" align="center" allowFontScaling={false}>
-                  {label}
-                </AppText>
+                <CardText variant={isShortWindow ? 'strong' : 'heading'}>{value}</CardText>
+                <CardText variant="caption">{label}</CardText>
               </Column>
             ))}
           </Row>
           {totalLine && (
-            <AppText variant="heading" align="center" style={[styles.total, { color: colors.title }]}>
+            <CardText variant="heading" style={[styles.total, { color: colors.title }]}>
               {totalLine}
-            </AppText>
+            </CardText>
           )}
         </Column>
         <Logo size={24} />

@@ -29,17 +29,13 @@ function getIllustrationSize(figureText, windowWidth) {
 
 /** The credit of the "No" that is being celebrated. */
 function CreditBadge() {
-  const { formatCompactAmount } = useMoney();
+  const { formatAmount } = useMoney();
   const checkIn = useCheckIn(useAppStore((state) => state.celebratedDate));
   if (checkIn === null) return null;
 
   return (
     <Animated.View entering={ZoomIn} style={styles.credit}>
-      <Badge
-        label={`+${formatCompactAmount(checkIn.credited_amount)}`}
-        background="brandGreen"
-        color="white"
-      />
+      <Badge label={`+${formatAmount(checkIn.credited_amount)}`} background="brandGreen" color="white" />
     </Animated.View>
   );
 }

@@ -16,8 +16,10 @@ const MARKERS = {
   future: { description: 'still to come', background: 'track' },
 };
 
-function DayMarker({ weekday, marker, isToday }) {
+function DayMarker({ date, status, isToday }) {
   const { colors } = useTheme();
+  const marker = MARKERS[status];
+  const weekday = formatDate(date, 'weekday');
   const isPending = isToday && !marker.icon;
   const colorStyle = {
     backgroundColor: isPending ? colors.white : colors[marker.background],
@@ -25,7 +27,15 @@ function DayMarker({ weekday, marker, isToday }) {
   };
 
   return (
-    <Column gap={4} align="center" style={styles.day}>
+    <Column
+      // A phone flattens a layout-only view, which would drop its label from that of the strip.
+      collapsable={false}
+      role="img"
+      aria-label={`${weekday}: ${marker.description}`}
+      gap={4}
+      align="center"
+      style={styles.day}
+    >
       <View style={[styles.marker, isToday && styles.todayMarker, colorStyle]}>
         {marker.icon && <Icon name={marker.icon} size={18} color={marker.iconColor} />}
       </View>
@@ -40,22 +50,16 @@ function DayMarker({ weekday, marker, isToday }) {
 export function WeekStrip({ onPress }) {
   const checkIns = useAppStore((state) => state.checkIns);
   const today = useAppStore((state) => state.today);
-  const days = listWeekDates(today).map((date) => ({
-    weekday: formatDate(date, 'weekday'),
-    marker: MARKERS[getDayStatus(checkIns, date, today)],
-    isToday: date === today,
-  }));
-  const label = days.map(({ weekday, marker }) => `${weekday}: ${marker.description}`).join(', ');
 
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint="Opens your calendar"
-      style={styles.strip}
-      onPress={onPress}
-    >
-      {days.map((day) => (
-        <DayMarker key={day.weekday} {...day} />
+    <Touchable accessibilityHint="Opens your calendar" style={styles.strip} onPress={onPress}>
+      {listWeekDates(today).map((date) => (
+        <DayMarker
+          key={date}
+          date={date}
+          status={getDayStatus(checkIns, date, today)}
+          isToday={date === today}
+        />
       ))}
     </Touchable>
   );
