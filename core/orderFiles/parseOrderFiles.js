@@ -51,8 +51,8 @@ function indexRestaurantNames(nameTables) {
 }
 
 /**
- * Reads order history exports, each a CSV file or a ZIP archive. An order that several files hold is
- * returned once. No file content makes it throw: what cannot be read is reported in `failures`.
+ * Reads order history exports, each a CSV file or a ZIP archive. An order that several files of one format
+ * hold is returned once. No file content makes it throw: what cannot be read is reported in `failures`.
  *
  * @param {{name: string, bytes: Uint8Array}[]} files
  * @param {object} options
@@ -60,7 +60,7 @@ function indexRestaurantNames(nameTables) {
  * @param {string} options.locale Decides between day-first and month-first where a file's dates do not.
  * @param {string} options.timeZone The IANA time zone that UTC timestamps are converted to.
  * @returns {{orders: object[], failures: import('./failures.js').Failure[]}} Extracted orders, with the
- *   additional fields `service`, `source` and `id`. `image_index` is an index into `files`.
+ *   additional fields `format`, `file_instant`, `source` and `id`. `image_index` is an index into `files`.
  */
 export function parseOrderFiles(files, { currency, locale, timeZone }) {
   const fileResults = files.map(readFile);

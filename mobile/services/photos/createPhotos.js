@@ -18,6 +18,8 @@ export function createPhotos() {
     async savePhoto(sourceUri, { maxWidth }) {
       const file = createPhotoFile();
       await new File(await convertToJpeg(sourceUri, maxWidth)).move(file);
+      // The copy from the picker or camera would otherwise remain after the stored photo is deleted.
+      if (sourceUri.startsWith(Paths.cache.uri)) new File(sourceUri).delete();
       return file.name;
     },
 

@@ -43,7 +43,7 @@ export function ReadingProgress({ progress }) {
         />
       </Column>
       <Card background="accent">
-        <Row justify="space-between" aria-live="polite">
+        <Row gap={4} justify="space-between" wrap aria-live="polite">
           <AppText variant="strong">{`${finishedCount} of ${requests.length} done`}</AppText>
           <AppText variant="label">{`${formatCount(review.summary.orderCount, 'order')} so far`}</AppText>
         </Row>

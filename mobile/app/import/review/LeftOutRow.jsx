@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getOrderTitle, joinDetails } from '@/app/orders/orderText';
 import { ListIcon } from '@/components/ListSection';
 import { RowCard } from '@/components/RowCard';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useMoney } from '@/hooks/useMoney';
 import { LinkButton } from './LinkButton';
 import { useFlagText } from './useFlagText';
@@ -10,12 +11,14 @@ import { useFlagText } from './useFlagText';
 /** A duplicate or cancelled order, which the user can count anyway. */
 export function LeftOutRow({ row, onAccept }) {
   const { formatAmount } = useMoney();
+  const hasLargeText = useHasLargeText();
   const { order, exclusion } = row;
   const { message, acceptLabel } = useFlagText(row);
   const details = joinDetails(
     order.date && formatDate(order.date, 'shortWithYear'),
     order.total > 0 && formatAmount(order.total),
   );
+  const acceptButton = <LinkButton label={acceptLabel} onPress={onAccept} />;
 
   return (
     <RowCard
@@ -29,8 +32,10 @@ export function LeftOutRow({ row, onAccept }) {
       }
       title={getOrderTitle(order)}
       subtitle={`${message}\n${details}`.trim()}
-      trailing={<LinkButton label={acceptLabel} onPress={onAccept} />}
-    />
+      trailing={!hasLargeText && acceptButton}
+    >
+      {hasLargeText && acceptButton}
+    </RowCard>
   );
 }
 

@@ -18,7 +18,7 @@ const HIDDEN_ROW_NOUNS = { flagged: 'more to check', leftOut: 'more left out' };
 
 function SectionHeading({ title, children }) {
   return (
-    <Row justify="space-between" style={styles.heading}>
+    <Row justify="space-between" wrap style={styles.heading}>
       <Heading>{title}</Heading>
       {children}
     </Row>
