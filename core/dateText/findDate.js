@@ -23,22 +23,33 @@ const MONTH = `(?<monthName>${buildWordPattern('months')})`;
 const DAY = `(?<day>\\d{1,2})${buildWordPattern('daySuffixes')}?`;
 const NUMBER_START = '(?<!\\d[.,:/]?)';
 const NUMBER_END = '(?!\\d|:\\d|\\.\\d\\d(?!:))';
+// Two digits are a year only in "Dec-26", "'26" and a final "Dec 26", since a count may follow a date.
 const YEAR = `(?:[-., /']{0,3}(?<year>20\\d\\d|(?<=[a-z]-|')\\d\\d|(?<=[a-z] )\\d\\d(?=,|$| \\d\\d?:))${NUMBER_END})?`;
 
 /** Each form is `[pattern, constant parts]`. The first form that gives a possible date wins. */
 const DATE_FORMS = [
+  // "2026-06-30"
   [`${NUMBER_START}(?<year>20\\d\\d)[-/.](?<month>\\d\\d?)[-/.](?<day>\\d\\d?)`],
+  // "22.12.26"
   [`${WEEKDAY}${NUMBER_START}(?<day>\\d\\d?)\\. ?(?<month>\\d\\d?)\\. ?(?<year>(?:20)?\\d\\d)${NUMBER_END}`],
+  // "03/04/2026"
   [
     `${WEEKDAY}${NUMBER_START}(?<day>\\d\\d?)[-/](?<month>\\d\\d?)[-/](?<year>(?:20)?\\d\\d)${NUMBER_END}`,
     { isSwappable: true },
   ],
+  // "Mi., 4. März 2026"
   [`${WEEKDAY}${NUMBER_START}${DAY}[-. /]{0,2}${MONTH}(?![a-z])${YEAR}`],
+  // "Mon, Oct 21"
   [`(?<![a-z])${WEEKDAY}${MONTH}[. ]{0,2}${DAY}${NUMBER_END}${YEAR}`],
+  // "December 2025"
   [`(?<![a-z])${MONTH}[., ]{0,2}(?<year>20\\d\\d)${NUMBER_END}`],
+  // "22.12."
   [`${WEEKDAY}${NUMBER_START}(?<day>\\d\\d)\\.(?<month>\\d\\d)\\.(?=[, ]|$)`],
+  // "22/12"
   [`${WEEKDAY}${NUMBER_START}(?<day>\\d\\d?)/(?<month>\\d\\d)(?![\\d/])`, { isSwappable: true }],
+  // "12/3", but not the rating "4/5"
   [`^${WEEKDAY}(?<day>\\d\\d?)/(?<month>\\d)(?=,| *$)(?<!^[1-5]/5)`, { isSwappable: true }],
+  // "3 days ago", "Today", "Yesterday", "Tuesday"
   [`(?<![a-z\\d])(?<elapsed>${buildWordPattern('daysAgo')})(?![a-z])`],
   [`(?<![a-z])${buildWordPattern('today')}(?![a-z'’])`, { daysAgo: 0 }],
   [`(?<![a-z])${buildWordPattern('yesterday')}(?![a-z'’])`, { daysAgo: 1 }],

@@ -55,12 +55,19 @@ const MARKER_START = '(?:(?<!\\p{L})|(?!\\p{L}))';
 
 /** In order of precedence. A number without separators needs a supported marker that is clearly its own. */
 const PRICE_PATTERNS = [
+  // "Total 1 355,90 kr"
   `(?<=^\\D*)${SIGN}${SPACED_NUMBER} ?(?<marker>${MARKER})$`,
+  // "kr 1 355", "1 355,90"
   `^${SIGN}(?<marker>${MARKER})? ?${SPACED_NUMBER}$`,
+  // "23,50 €", unless the marker starts another price
   `${SIGN}${START}${SEPARATED_NUMBER} ?(?<marker>${ANY_MARKER})(?![\\p{L}\\d]|\\.? ?\\d+[.,]\\d)`,
+  // "$12.50", "QAR 45.00", "CAD $12.50", "€-4.99"
   `${SIGN}${MARKER_START}(?<marker>${ANY_MARKER})\\.? ?\\$?-?${SEPARATED_NUMBER}`,
+  // "₹224", "Rs. 250"
   `${SIGN}${MARKER_START}(?<marker>${MARKER})\\.? ?${NUMBER}(?!\\p{Lu}{2})`,
+  // "250 kr"
   `${SIGN}${START}${NUMBER} ?(?<marker>${MARKER})\\.?$`,
+  // "68.000", "12.50", but not a percentage, a rating or a measure
   `${SIGN}${START}(?<!\\p{L})${SEPARATED_NUMBER}(?!\\p{L}| ?[%★"]| (?:kms?|mi|kg|lbs?|oz|[lL])\\b)`,
 ].map((source) => new RegExp(source, 'gu'));
 

@@ -25,8 +25,8 @@ const REPAIRS = [
   [/\b[li]{2}(?=th\b)/g, '11'],
   // "CH0WDER"
   [/(?<=\p{Lu})0(?=\p{Lu})|(?<=\p{Lu}{4})0(?![^ ])/gu, 'O'],
-  // "0ct", "N0v"
-  [/(?<!\d)0(?=[ck]t)/g, 'O'],
+  // "0ct", "270ctober", "N0v", but not the count "10ct"
+  [/(?<!\d)0(?=[ck]t)|0(?=[ck]t(?:ober|\.? ?20\d\d))/g, 'O'],
   [/(?<=\p{L})0(?=\p{Ll})/gu, 'o'],
   // "GriIl", "EI Sol"
   [/(?<=\p{Ll})(?<!Mc)I|(?<=\b\p{Lu})I(?=\p{Ll})|(?<=\b[AE])I(?= \p{Lu}\p{Ll})/gu, 'l'],
