@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PendingDeletionNotice } from '@/app/auth/PendingDeletionNotice';
 import { AppText, Heading } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
@@ -7,15 +8,15 @@ import { Logo } from '@/components/Logo';
 import { Pager } from '@/components/Pager';
 import { BrandScreen } from '@/components/Screen';
 import { LIGHT_COLORS, SPACING } from '@/constants/theme';
-import { PendingDeletionNotice } from '../auth/PendingDeletionNotice';
+import { useAppStore } from '@/context/StoreContext';
 import { PlatformScene } from './PlatformScene';
 import { WELCOME_PANELS } from './welcomePanels';
 
 function WelcomePanel({ title: [titleStart, highlight, titleEnd], message, pictures }) {
+  const isDeletingAccount = useAppStore((state) => state.accountDeletion !== null);
   return (
     <Column justify="center" style={styles.panel}>
-      <PendingDeletionNotice />
-      <PlatformScene pictures={pictures} />
+      {isDeletingAccount ? <PendingDeletionNotice /> : <PlatformScene pictures={pictures} />}
       <Heading variant="display" align="center">
         {titleStart}
         <AppText variant="display" color="brandGreen">

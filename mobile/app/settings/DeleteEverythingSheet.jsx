@@ -2,11 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Notice } from '@/components/Notice';
 import { useAppStore } from '@/context/StoreContext';
+import { useAccount } from '@/hooks/useAccount';
 import { useIsLocked } from '@/hooks/useLock';
+
+function describeAccountDeletion({ isSignedIn, isSessionExpired }) {
+  if (isSessionExpired) return ' You’re signed out, so you’ll finish deleting your account on our website.';
+  return isSignedIn ? ' Your account, your backup and your place in any group go too.' : '';
+}
 
 export function DeleteEverythingSheet({ onClose }) {
   const navigation = useNavigation();
-  const isSignedIn = useAppStore((state) => state.profile.signed_in_user_id !== null);
+  const account = useAccount();
   const isLocked = useIsLocked();
   const deleteEverything = useAppStore((state) => state.deleteEverything);
 
@@ -16,12 +22,10 @@ export function DeleteEverythingSheet({ onClose }) {
     navigation.reset({ routes: [{ name: 'Welcome' }] });
   }
 
-  const accountSentence = isSignedIn ? ' Your account, your backup and your place in any group go too.' : '';
-
   return (
     <ConfirmSheet
       title="Delete everything?"
-      message={`This wipes your orders, check-ins, goals, photos and reminders from this phone.${accountSentence} There’s no undo.`}
+      message={`This wipes your orders, check-ins, goals, photos and reminders from this phone.${describeAccountDeletion(account)} There’s no undo.`}
       confirmLabel={isLocked ? 'I ordered, delete everything' : 'Delete everything'}
       cancelLabel="Keep my data"
       isDestructive
