@@ -39,6 +39,10 @@ async function failSecondUpload(page) {
   await uploadBackup(page, createErrorResponse(413, 'payload_too_large'));
 }
 
+function scrollToAccount(page) {
+  return page.getByRole('heading', { name: 'Account' }).evaluate((heading) => heading.scrollIntoView());
+}
+
 captureScreen('backup-signed-out', { scenario: 'streak', route: 'Backup' });
 
 captureSignedIn('backup-saved', { route: 'Backup', arrange: uploadBackup });
@@ -53,9 +57,17 @@ captureSignedIn('backup-delete', {
   prepare: (page) => pressControl(page, 'Delete backup'),
 });
 
-captureSignedIn('backup-settings-failed', { route: 'Settings', arrange: failSecondUpload });
+captureSignedIn('backup-settings-failed', {
+  route: 'Settings',
+  arrange: failSecondUpload,
+  prepare: scrollToAccount,
+});
 
-captureSignedIn('backup-settings-conflict', { route: 'Settings', arrange: causeConflict });
+captureSignedIn('backup-settings-conflict', {
+  route: 'Settings',
+  arrange: causeConflict,
+  prepare: scrollToAccount,
+});
 
 captureSignedIn('backup-settings-sign-out', {
   route: 'Settings',

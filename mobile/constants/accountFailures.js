@@ -25,7 +25,7 @@ const MESSAGES = {
   payload_too_large: `Your data is over the ${MAX_BACKUP_MEGABYTES} MB backup limit. Remove a few goal photos and try again.`,
   backup_too_new: 'This backup comes from a newer Doughkeep. Update the app to use it.',
   backup_corrupt:
-    'It’s damaged, so nothing on this phone has changed. To start a new backup, delete this one in Settings.',
+    'It’s damaged. Nothing on this phone has changed. To start a new backup, delete this one in Settings.',
 };
 
 // These are followed by the time to wait.

@@ -25,8 +25,8 @@ export function useGroupForm({ isJoining, onSubmitted }) {
       onSubmitted(await (isJoining ? joinGroup(code) : createGroup(name)));
     } catch (error) {
       // After a 401 the user signs in and returns to this form.
-      if (error.status !== 401)
-        setError(isJoining ? 'code' : 'name', { message: describeAccountFailure(error) });
+      if (error.status === 401) return;
+      setError(isJoining ? 'code' : 'name', { message: describeAccountFailure(error) });
     }
   }
 

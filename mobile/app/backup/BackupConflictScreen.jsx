@@ -54,10 +54,8 @@ function ConflictChoice({ remoteBackup, onKeepDevice, onBack }) {
   return (
     <Screen header={<ScreenHeader title="Which one stays?" onBack={onBack} />} footer={footer}>
       <Row>
-        <IllustrationDisc source={balanceScale} size={64} background="tintOrange" />
-        <AppText color="textMuted">
-          You have a backup from another phone or an earlier sign-in. We can’t merge the two.
-        </AppText>
+        <IllustrationDisc source={balanceScale} size={52} background="tintOrange" />
+        <AppText color="textMuted">You already have a backup. We can’t merge the two.</AppText>
       </Row>
       <Column role="radiogroup">
         <BackupDataCard remoteBackup={remoteBackup} {...buildOptionProps('backup')} />

@@ -14,7 +14,7 @@ import { StateMessage } from '@/components/StateMessage';
 import { describeAccountFailure } from '@/constants/accountFailures';
 import { useAppStore } from '@/context/StoreContext';
 import { useAccount } from '@/hooks/useAccount';
-import { useRemoteBackup } from '@/hooks/useRemoteBackup';
+import { useAsyncResult } from '@/hooks/useAsyncResult';
 
 // Downloading these again would not help.
 const REFUSALS = {
@@ -34,10 +34,11 @@ function MessageScreen(messageProps) {
 function BackupDownload({ noBackupAction, children }) {
   const navigation = useNavigation();
   const { account } = useAccount();
-  const { isLoading, remoteBackup, error, reloadBackup } = useRemoteBackup();
+  const fetchBackup = useAppStore((state) => state.fetchBackup);
+  const { status, value: remoteBackup, error, retryLoad } = useAsyncResult(fetchBackup);
   const refusal = REFUSALS[error?.code];
 
-  if (isLoading) {
+  if (status === 'loading') {
     return (
       <MessageScreen
         source={parcel}
@@ -54,14 +55,14 @@ function BackupDownload({ noBackupAction, children }) {
       </MessageScreen>
     );
   }
-  if (error) {
+  if (status === 'failed') {
     return (
       <MessageScreen
         source={rainCloud}
         title="Your backup didn’t load"
         message={describeAccountFailure(error)}
       >
-        <Button label="Try again" onPress={reloadBackup} />
+        <Button label="Try again" onPress={retryLoad} />
       </MessageScreen>
     );
   }

@@ -45,7 +45,7 @@ function createActions({ set, get, services: { accountApi, photos } }) {
         return { revision, updatedAt, ...parseBackupData(data) };
       } catch (error) {
         if (error.code !== 'backup_not_found') throw error;
-        // Another device may have deleted the backup. A changed status means that an upload has overtaken it.
+        // Another device may have deleted the backup. A changed status means that an upload has started since.
         if (get().backupStatus === backupStatus) scope.setIfCurrent({ backupStatus: NO_BACKUP_STATUS });
         return null;
       }

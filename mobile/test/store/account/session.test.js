@@ -66,7 +66,7 @@ test('a token without a signed-in profile is discarded at launch', async () => {
   expect(await services.session.getToken()).toBeNull();
 });
 
-test('the token of a signed-in user survives a restart', async () => {
+test('the token of a signed-in user is kept after a restart', async () => {
   const { services } = await restartStore(await launchSignedInStore());
 
   expect(await services.session.getToken()).toBe('token-1');
