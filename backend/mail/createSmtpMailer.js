@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-// Nodemailer's defaults are minutes long; the app gives up on a request after 30 seconds.
+// Nodemailer's defaults are minutes long; the app's requests time out after 30 seconds.
 const SMTP_TIMEOUT_MS = 10_000;
 
 /** @returns {{ sendMail(mail: { to: string, subject: string, text: string, html: string }): Promise<unknown> }} */

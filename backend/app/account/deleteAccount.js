@@ -6,7 +6,7 @@ import { leaveAllGroups } from '../groups/membership.js';
 import { deleteCounters } from '../limits/counters.js';
 import { lockUser } from './queries.js';
 
-/** Deletes every row that refers to the user. Sessions and the backup go by cascade. */
+/** Deletes every row that refers to the user. Sessions and the backup are deleted by cascade. */
 export function deleteAccount(database, userId) {
   return runTransaction(database, async (transaction) => {
     const { email } = await lockUser(transaction, userId);

@@ -1,4 +1,4 @@
-// Sign-in and account deletion share these limits. Those per client address are generous,
+// Sign-in and account deletion share these limits. Those per client address are high,
 // because a mobile carrier puts many phones behind one address.
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
 
