@@ -104,5 +104,5 @@ export function ReviewList({ rows, onAcceptRows, onFixRow, onEditRow, onAddOrder
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: 32 },
+  heading: { minHeight: 32, alignContent: 'center' },
 });
