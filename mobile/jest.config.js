@@ -1,4 +1,5 @@
 const expoPreset = require('jest-expo/jest-preset');
+const { availableParallelism } = require('node:os');
 
 // The illustration package ships only ES modules, so it is transformed along with the preset's packages.
 const [packagePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
@@ -19,4 +20,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 120_000,
+};
