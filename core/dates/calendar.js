@@ -4,7 +4,6 @@
  */
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -44,9 +43,4 @@ export function countDaysBetween(startDate, endDate) {
 /** Returns the Monday of the ISO week that contains `date`. */
 export function getWeekStart(date) {
   return toLocalDate(startOfISOWeek(parseISO(date)));
-}
-
-/** Returns the ISO week of `date`, such as "2027-W01". */
-export function getIsoWeek(date) {
-  return format(parseISO(date), "RRRR-'W'II");
 }

@@ -6,7 +6,6 @@ import {
   countDaysBetween,
   formatDateNear,
   formatTime,
-  getIsoWeek,
   getWeekStart,
   listMonthWeeks,
   toLocalDate,
@@ -32,10 +31,6 @@ test('buildDate returns null for February 29 of a common year', () => {
 
 test('getWeekStart returns the preceding Monday for a Sunday', () => {
   assert.equal(getWeekStart('2027-01-10'), '2027-01-04');
-});
-
-test('getIsoWeek assigns January 1, 2027 to the last week of 2026', () => {
-  assert.equal(getIsoWeek('2027-01-01'), '2026-W53');
 });
 
 test('listMonthWeeks pads the days before the first of the month with null', () => {
