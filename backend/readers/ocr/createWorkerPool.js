@@ -3,7 +3,7 @@ import { Piscina } from 'piscina';
 import { ReaderUnavailableError } from '../../app/images/ReaderUnavailableError.js';
 import { createCancellationFlag, isCancelled, requestCancellation } from './cancellationFlag.js';
 
-const RETRY_AFTER_SECONDS = 5;
+const RETRY_OPTIONS = { retryAfterSeconds: 5 };
 
 /** Starts the threads of worker.js. At most `maxTaskCount` tasks run or wait at a time. */
 export async function createWorkerPool({ workerCount, maxTaskCount }) {
@@ -18,13 +18,8 @@ export async function createWorkerPool({ workerCount, maxTaskCount }) {
 
   async function runTask(name, payload, signal) {
     if (pendingFlags.size >= maxTaskCount) {
-      throw new ReaderUnavailableError(
-        'reader_busy',
-        `The reader's queue is full at ${maxTaskCount} images`,
-        {
-          retryAfterSeconds: RETRY_AFTER_SECONDS,
-        },
-      );
+      const message = `The reader's queue is full at ${maxTaskCount} images`;
+      throw new ReaderUnavailableError('reader_busy', message, RETRY_OPTIONS);
     }
     const cancellationFlag = createCancellationFlag();
     const cancelTask = () => requestCancellation(cancellationFlag);
@@ -35,9 +30,7 @@ export async function createWorkerPool({ workerCount, maxTaskCount }) {
       return await piscina.run({ ...payload, cancellationFlag }, { name });
     } catch (error) {
       if (!isCancelled(cancellationFlag)) throw error;
-      throw new ReaderUnavailableError('reader_unavailable', 'Reading was cancelled', {
-        retryAfterSeconds: RETRY_AFTER_SECONDS,
-      });
+      throw new ReaderUnavailableError('reader_unavailable', 'Reading was cancelled', RETRY_OPTIONS);
     } finally {
       pendingFlags.delete(cancellationFlag);
       signal?.removeEventListener('abort', cancelTask);

@@ -17,7 +17,7 @@ export async function readOrders({ image, options, cancellationFlag }) {
   return screenshot ? parseScreenshot(screenshot, options) : { orders: [], failureCode: 'unreadable' };
 }
 
-/** Finds only what labels spell out. Unlabelled food needs a vision model. */
+/** Finds only what labels spell out. Unlabeled food needs a vision model. */
 export async function readIngredients({ image, cancellationFlag }) {
   const photo = await recognizeText(image, () => throwIfCancelled(cancellationFlag));
   if (!photo) return { ingredients: [], failureCode: 'unreadable' };

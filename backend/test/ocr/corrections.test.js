@@ -92,7 +92,7 @@ test('resolveHomoglyphs keeps the final l of a word before a number', async () =
   assert.equal(joinCharacters(resolveHomoglyphs(characters)), 'Bill5.00');
 });
 
-test('resolveHomoglyphs keeps the litre unit of a drink', async () => {
+test('resolveHomoglyphs keeps the liter unit of a drink', async () => {
   const { characters } = await createMisreadLine('0,5l', '0,5l');
 
   assert.equal(joinCharacters(resolveHomoglyphs(characters)), '0,5l');

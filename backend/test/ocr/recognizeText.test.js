@@ -25,7 +25,7 @@ async function coverRows(image, { top, height }) {
 
 const STYLES = {
   'black text on white': {},
-  'grey text in dark mode': { color: '#999999', background: '#121212' },
+  'gray text in dark mode': { color: '#999999', background: '#121212' },
   'white text on an orange background': { color: 'white', background: '#e8541d' },
   'black text on a transparent background': { background: 'transparent' },
   'white text on a transparent background': { color: 'white', background: 'transparent' },
@@ -133,7 +133,7 @@ test('recognizeText starts a text box within 1 pixel of its ink', async () => {
   assert.ok(Math.abs(left - 40) <= 1 && Math.abs(top - 40) <= 1, `received left=${left}, top=${top}`);
 });
 
-test('recognizeText reports a lower contrast for grey text than for black', async () => {
+test('recognizeText reports a lower contrast for gray text than for black', async () => {
   const image = await renderTextImage(['Golden Wok', '<span foreground="#999999">Delivered</span>']);
   const textBoxes = await readTextBoxes(image);
 

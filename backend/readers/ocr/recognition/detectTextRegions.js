@@ -1,8 +1,8 @@
 // The detection model marks the core of each text line: a band through its middle, about half its height.
 import { createBitmap, cropBitmap, getRow, resizeBitmap } from './bitmap.js';
 import { getHeight, getWidth } from './boxes.js';
-import { calculateQuantile } from './statistics.js';
 import { findComponents } from './findComponents.js';
+import { calculateQuantile } from './statistics.js';
 
 // All lengths are in pixels of the model's input, whose sides must be multiples of MODEL_STRIDE.
 const MODEL_STRIDE = 32;

@@ -1,5 +1,5 @@
 // Turns the surroundings of a detected region into ink coverage: 0 is background and 255 is solid text,
-// whatever the colours. Later steps therefore see no dark mode, no coloured button and little JPEG noise.
+// whatever the colors. Later steps therefore see no dark mode, no colored button and little JPEG noise.
 import { cropBitmap, getRow } from './bitmap.js';
 import { expandBox, getHeight, translateBox } from './boxes.js';
 
@@ -25,7 +25,7 @@ const COVERAGE_GAIN = 255 / (1 - 2 * NOISE_FRACTION);
 const MIN_WORD_GAP = 0.35;
 const MIN_RULE_LENGTH = 5;
 
-/** Returns the grey level at each of `fractions` (0-1) of the sorted pixels of `box`. */
+/** Returns the gray level at each of `fractions` (0-1) of the sorted pixels of `box`. */
 function measureLevels(bitmap, box, fractions) {
   const { pixels } = cropBitmap(bitmap, box);
   const cumulativeCounts = new Uint32Array(256);
@@ -66,7 +66,7 @@ function findWords(difference, core, minPeak) {
   return words;
 }
 
-/** A faint word, such as the grey old price beside a black new one, is scaled by its own contrast. */
+/** A faint word, such as the gray old price beside a black new one, is scaled by its own contrast. */
 function convertToCoverage(difference, core, contrast) {
   const columnContrasts = new Uint8Array(difference.width).fill(contrast);
   for (const { left, right, peak } of findWords(difference, core, MIN_FAINT_FRACTION * contrast)) {

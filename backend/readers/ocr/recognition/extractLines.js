@@ -71,7 +71,7 @@ function isInsideArea(component, area, bitmap) {
   );
 }
 
-/** Selects the components under `region`, then their dots, accents, punctuation and undetected neighbours. */
+/** Selects the components under `region`, then their dots, accents, punctuation and undetected neighbors. */
 function selectTextComponents(components, region, regions) {
   const letters = components.filter((component) => isIntersecting(component, region));
   if (letters.length === 0) return [];

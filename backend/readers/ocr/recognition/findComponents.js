@@ -1,37 +1,39 @@
-/** Flood-fills from `startIndex` and clears the pixels that it visits. */
+/** Flood-fills from `startIndex`, clears the pixels that it visits, and returns their bounds. */
 function removeComponent({ pixels, width, height }, startIndex, threshold) {
-  const component = { left: width, top: height, right: 0, bottom: 0, pixelIndexes: [startIndex] };
+  const bounds = { left: width, top: height, right: 0, bottom: 0 };
+  const pendingIndexes = [startIndex];
   pixels[startIndex] = 0;
 
-  for (const index of component.pixelIndexes) {
+  while (pendingIndexes.length > 0) {
+    const index = pendingIndexes.pop();
     const x = index % width;
     const y = (index - x) / width;
-    component.left = Math.min(component.left, x);
-    component.top = Math.min(component.top, y);
-    component.right = Math.max(component.right, x + 1);
-    component.bottom = Math.max(component.bottom, y + 1);
+    bounds.left = Math.min(bounds.left, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.right = Math.max(bounds.right, x + 1);
+    bounds.bottom = Math.max(bounds.bottom, y + 1);
 
     for (let row = Math.max(0, y - 1); row <= Math.min(height - 1, y + 1); row += 1) {
       for (let column = Math.max(0, x - 1); column <= Math.min(width - 1, x + 1); column += 1) {
         const neighborIndex = row * width + column;
         if (pixels[neighborIndex] < threshold) continue;
         pixels[neighborIndex] = 0;
-        component.pixelIndexes.push(neighborIndex);
+        pendingIndexes.push(neighborIndex);
       }
     }
   }
-  return component;
+  return bounds;
 }
 
 /**
  * Finds the 8-connected groups of pixels whose value is at least `threshold` (1-255), top to bottom.
  *
- * @returns {Array<import('./boxes.js').Box & { pixelIndexes: number[] }>}
+ * @returns {import('./boxes.js').Box[]}
  */
-export function findComponents(bitmap, threshold) {
-  const remaining = { ...bitmap, pixels: new Uint8Array(bitmap.pixels) };
+export function findComponents({ pixels, width, height }, threshold) {
+  const remaining = { pixels: new Uint8Array(pixels), width, height };
   const components = [];
-  for (let index = 0; index < remaining.pixels.length; index += 1) {
+  for (let index = 0; index < width * height; index += 1) {
     if (remaining.pixels[index] >= threshold) components.push(removeComponent(remaining, index, threshold));
   }
   return components;

@@ -24,7 +24,7 @@ function isInSameWord(skippedGlyph, glyph, lineHeight) {
 export function findSkippedGlyphs(characters, glyphs) {
   return glyphs.filter((glyph, index) => {
     if (findReadings(characters, glyph).length > 0) return false;
-    // Positions are approximate, so the glyph's character may have been assigned to a neighbour.
+    // Positions are approximate, so the glyph's character may have been assigned to a neighbor.
     const nearbyGlyphs = glyphs.slice(Math.max(0, index - 1), index + 2);
     const readings = nearbyGlyphs.flatMap((nearbyGlyph) => findReadings(characters, nearbyGlyph));
     return (

@@ -27,8 +27,9 @@ async function createModelInput(ink, horizontalScale) {
 }
 
 /** Hesitating between look-alikes is no sign of a misread glyph, so their probabilities are added. */
-function calculateConfidence(text, probabilities, alphabet) {
-  const group = HOMOGLYPH_GROUPS.find((homoglyphs) => homoglyphs.includes(text)) ?? [text];
+function calculateConfidence(classIndex, probabilities, alphabet) {
+  const group = HOMOGLYPH_GROUPS.find((homoglyphs) => homoglyphs.includes(alphabet[classIndex]));
+  if (!group) return probabilities[classIndex];
   return group.reduce((sum, homoglyph) => sum + probabilities[alphabet.indexOf(homoglyph)], 0);
 }
 
@@ -37,11 +38,12 @@ function decodeOutput({ data, dims: [, stepCount, classCount] }, alphabet) {
   const runs = [];
   for (let step = 0; step < stepCount; step += 1) {
     const probabilities = data.subarray(step * classCount, (step + 1) * classCount);
-    const text = alphabet[findMaxIndex(probabilities)];
+    const classIndex = findMaxIndex(probabilities);
+    const text = alphabet[classIndex];
     if (runs.at(-1)?.text !== text) runs.push({ text, startStep: step, confidence: 0 });
     const run = runs.at(-1);
     run.endStep = step + 1;
-    run.confidence = Math.max(run.confidence, calculateConfidence(text, probabilities, alphabet));
+    run.confidence = Math.max(run.confidence, calculateConfidence(classIndex, probabilities, alphabet));
   }
   return runs.filter((run) => run.text !== BLANK);
 }

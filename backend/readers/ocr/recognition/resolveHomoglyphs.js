@@ -10,7 +10,7 @@ const RULES = [
   // Before a digit. One preceding letter can be a misread currency symbol, whereas two are a word.
   { text: '1', pattern: /(?<!\p{L}{2})[lI]+(?=[.,:]?\d|[.,][lI]{2}\b)/gu },
   { text: '0', pattern: /(?<!\p{L})[Oo]+(?=[.,:]?\d)/gu },
-  // After a digit, except for the litres of "0.5l". A following E can be a misread euro sign.
+  // After a digit, except for the liters of "0.5l". A following E can be a misread euro sign.
   { text: '1', pattern: /(?<=\d[.,:]?|[lI][.,])(?<!\b[01][.,]\d\d?)[lI]+(?=E?(?!\p{L}))/gu },
   { text: '0', pattern: /(?<=\d[.,:]?)[Oo]+(?!\p{L})/gu },
   // A closing bracket that nothing opened.

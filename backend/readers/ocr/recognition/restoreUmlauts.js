@@ -7,7 +7,7 @@ import { findComponents } from './findComponents.js';
 const UMLAUTS_BY_READING = { a: 'ä', o: 'ö', u: 'ü', A: 'Ä', O: 'Ö', U: 'Ü', i: 'ü', ui: 'ü', iu: 'ü' };
 
 function countDots(ink, glyph) {
-  // The margin reveals parts that belong to an overhanging neighbour, such as the arms of W and Y around A.
+  // The margin reveals parts that belong to an overhanging neighbor, such as the arms of W and Y around A.
   const area = expandBox(glyph, 1, 0, ink);
   const maxBottom = glyph.top + getHeight(glyph) / 3;
   return findComponents(cropBitmap(ink, area), INK_THRESHOLD)

@@ -9,23 +9,19 @@ const COLUMN_COUNT = 4;
 const ROW_COUNT = 7;
 const DIRECTION_COUNT = 8;
 
-/** Shares a fractional `position` between the two nearest bins. Returns `[binIndex, weight]` pairs. */
-function splitBetweenBins(position, binCount) {
-  const binIndex = Math.floor(position);
-  const weight = position - binIndex;
-  return [
-    [binIndex % binCount, 1 - weight],
-    [(binIndex + 1) % binCount, weight],
-  ];
+/** Returns the share of a fractional `position` that belongs to `binIndex`, one of its two nearest bins. */
+function getBinWeight(position, binIndex) {
+  return 1 - Math.abs(position - binIndex);
 }
 
-function addGradient(histogram, rows, columns, { deltaX, deltaY, magnitude }) {
-  const turns = (Math.atan2(deltaY, deltaX) + Math.PI) / (2 * Math.PI);
-  for (const [direction, directionWeight] of splitBetweenBins(turns * DIRECTION_COUNT, DIRECTION_COUNT)) {
-    for (const [row, rowWeight] of rows) {
-      for (const [column, columnWeight] of columns) {
-        const index = (row * COLUMN_COUNT + column) * DIRECTION_COUNT + direction;
-        histogram[index] += magnitude * directionWeight * rowWeight * columnWeight;
+function addGradient(histogram, gridX, gridY, { deltaX, deltaY, magnitude }) {
+  const angle = ((Math.atan2(deltaY, deltaX) + Math.PI) / (2 * Math.PI)) * DIRECTION_COUNT;
+  for (let row = Math.floor(gridY); row <= Math.ceil(gridY); row += 1) {
+    for (let column = Math.floor(gridX); column <= Math.ceil(gridX); column += 1) {
+      const cellOffset = (row * COLUMN_COUNT + column) * DIRECTION_COUNT;
+      const weight = magnitude * getBinWeight(gridY, row) * getBinWeight(gridX, column);
+      for (let direction = Math.floor(angle); direction <= Math.ceil(angle); direction += 1) {
+        histogram[cellOffset + (direction % DIRECTION_COUNT)] += weight * getBinWeight(angle, direction);
       }
     }
   }
@@ -37,12 +33,12 @@ export function describeShape(glyphInk) {
   const histogram = new Float32Array(ROW_COUNT * COLUMN_COUNT * DIRECTION_COUNT);
   // The outline lies partly outside the crop, so the loops include a border of one pixel.
   for (let y = -1; y <= ink.height; y += 1) {
-    const rows = splitBetweenBins(((y + 1) / (ink.height + 1)) * (ROW_COUNT - 1), ROW_COUNT);
+    const gridY = ((y + 1) / (ink.height + 1)) * (ROW_COUNT - 1);
     for (let x = -1; x <= ink.width; x += 1) {
       const gradient = measureGradient(ink, x, y);
       if (gradient.magnitude === 0) continue;
-      const columns = splitBetweenBins(((x + 1) / (ink.width + 1)) * (COLUMN_COUNT - 1), COLUMN_COUNT);
-      addGradient(histogram, rows, columns, gradient);
+      const gridX = ((x + 1) / (ink.width + 1)) * (COLUMN_COUNT - 1);
+      addGradient(histogram, gridX, gridY, gradient);
     }
   }
   const total = histogram.reduce((sum, value) => sum + value, 0);

@@ -14,7 +14,7 @@ export const TEMPLATE_CHARACTERS = [...'$£€₹¥₩₱₺₪฿₫', ...'0123
 
 /** Resolves `{ symbols, others }`, each an array of `{ text, shape }`. */
 export async function loadGlyphTemplates() {
-  const { data, info } = await sharp(TEMPLATES_PATH).greyscale().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(TEMPLATES_PATH).grayscale().raw().toBuffer({ resolveWithObject: true });
   const grid = { pixels: data, width: info.width, height: info.height };
   const rowTops = Array.from({ length: grid.height / CELL_SIZE }, (_, row) => row * CELL_SIZE);
 

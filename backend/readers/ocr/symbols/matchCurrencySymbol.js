@@ -18,20 +18,13 @@ function listSymbolWidths({ width, height }) {
   return width <= MAX_SYMBOL_ASPECT_RATIO * height ? [...leadingWidths, width] : leadingWidths;
 }
 
-function findNearestTemplate(shape, templates) {
-  const similarities = templates.map((template) => compareShapes(shape, template.shape));
-  const index = findMaxIndex(similarities);
-  return { text: templates[index].text, similarity: similarities[index] };
-}
-
-/** `margin` is the lead of the most similar symbol over the most similar other character. */
-function findNearestSymbol(glyphInk, width, templates) {
+function findNearestSymbol(glyphInk, width, symbols) {
   const shape = describeShape(
     cropBitmap(glyphInk, { left: 0, top: 0, right: width, bottom: glyphInk.height }),
   );
-  const symbol = findNearestTemplate(shape, templates.symbols);
-  const other = findNearestTemplate(shape, templates.others);
-  return { ...symbol, width, margin: symbol.similarity - other.similarity };
+  const similarities = symbols.map((symbol) => compareShapes(shape, symbol.shape));
+  const index = findMaxIndex(similarities);
+  return { text: symbols[index].text, similarity: similarities[index], shape, width };
 }
 
 /**
@@ -39,10 +32,14 @@ function findNearestSymbol(glyphInk, width, templates) {
  *
  * @returns {{ text: string, width: number, isClear: boolean } | null} `width` is the symbol's, in pixels.
  */
-export function matchCurrencySymbol(glyphInk, templates) {
-  const [{ text, width, similarity, margin }] = listSymbolWidths(glyphInk)
-    .map((symbolWidth) => findNearestSymbol(glyphInk, symbolWidth, templates))
+export function matchCurrencySymbol(glyphInk, { symbols, others }) {
+  const [{ text, similarity, shape, width }] = listSymbolWidths(glyphInk)
+    .map((symbolWidth) => findNearestSymbol(glyphInk, symbolWidth, symbols))
     .sort((first, second) => second.similarity - first.similarity);
-  if (margin <= 0 || similarity + margin < MIN_SIMILARITY_PLUS_MARGIN) return null;
-  return { text, width, isClear: margin >= MIN_CLEAR_MARGIN };
+
+  // The margin is the symbol's lead over another character. Most glyphs are digits, which fail early.
+  const measureMargin = (other) => similarity - compareShapes(shape, other.shape);
+  const minMargin = Math.max(0, MIN_SIMILARITY_PLUS_MARGIN - similarity);
+  if (others.some((other) => measureMargin(other) <= minMargin)) return null;
+  return { text, width, isClear: others.every((other) => measureMargin(other) >= MIN_CLEAR_MARGIN) };
 }
