@@ -54,6 +54,8 @@ const DATE_FORMS = [
   [`(?<![a-z])${buildWordPattern('today')}(?![a-z'’])`, { daysAgo: 0 }],
   [`(?<![a-z])${buildWordPattern('yesterday')}(?![a-z'’])`, { daysAgo: 1 }],
   [`(?<![a-z])(?<weekday>${buildWordPattern('weekdays', MIN_LONE_WEEKDAY_LENGTH)})(?![a-z'’])`],
+  // "Tue 7:42"
+  [`^(?<weekday>${buildWordPattern('weekdays')})(?=[., ]{0,3}\\d\\d?:\\d\\d)`],
 ].map(([source, constantParts]) => ({ pattern: new RegExp(source, 'i'), constantParts }));
 
 function parseDigits(text) {

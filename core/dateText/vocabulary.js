@@ -8,7 +8,7 @@ const LANGUAGES = {
       september|sept|sep, october|oct, november|nov, december|dec`,
     weekdays: `sunday|sun, monday|mon, tuesday|tues|tue, wednesday|wed, thursday|thurs|thur|thu, friday|fri,
       saturday|sat`,
-    today: 'today|tonight',
+    today: 'today|tonight|just now|# minutes ago|# mins ago|# min ago',
     yesterday: 'yesterday|last night',
     daysAgo: '# days ago|# day ago|# d ago',
     daySuffixes: 'st of|nd of|rd of|th of|st|nd|rd|th',

@@ -75,7 +75,7 @@ function buildOrder(draft, { date, isYearInferred, isAmbiguous }, profileCurrenc
  */
 export function buildOrders(drafts, context) {
   // One misread date would shift the year of every date below it, so doubtful drafts do not affect others.
-  const isTrusted = ({ warnings }) => warnings.length === 0;
+  const isTrusted = ({ restaurant, warnings }) => restaurant && warnings.length === 0;
   const allDates = resolveDates(
     drafts.map(({ printedDate }) => printedDate),
     context,

@@ -9,6 +9,9 @@ const CONTRAST_EXPONENT = 0.25;
 const MAX_ALIGNMENT_OFFSET = 0.5;
 const MAX_PARAGRAPH_GAP = 1.1;
 
+// Several lines of a wide table.
+const MAX_NEIGHBOR_OFFSET = 30;
+
 /** Returns the upper median, or undefined for no values. */
 export function calculateMedian(values) {
   return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)];
@@ -69,4 +72,19 @@ export function isDirectlyBelow(upper, lower) {
 
 export function isBeside(first, second) {
   return first.top < second.bottom && second.top < first.bottom;
+}
+
+/**
+ * Returns the part of `boxes`, which run from top to bottom, around the middle of `box`. Searching only this
+ * part keeps the work for each box constant on a tall capture.
+ */
+export function listNeighbors(boxes, box) {
+  let lowIndex = 0;
+  let highIndex = boxes.length;
+  while (lowIndex < highIndex) {
+    const index = Math.floor((lowIndex + highIndex) / 2);
+    if (getMiddle(boxes[index]) < getMiddle(box)) lowIndex = index + 1;
+    else highIndex = index;
+  }
+  return boxes.slice(Math.max(0, lowIndex - MAX_NEIGHBOR_OFFSET), lowIndex + MAX_NEIGHBOR_OFFSET);
 }

@@ -24,8 +24,13 @@ function isStatus({ status, freeWordCount, label }) {
   return status !== null && freeWordCount === 0 && !hasTerm(label, 'checkoutScreen');
 }
 
-function isUnrelated(phrases) {
-  return countLabels(phrases, 'unrelatedScreen') >= Math.max(1, phrases.filter(isOrderTerm).length);
+/** Order screens print `unrelatedScreen` terms too, so those are weighed against the order terms. */
+function isUnrelated(phrases, minLabelCount = 1) {
+  const orderTermCount = phrases.filter(isOrderTerm).length;
+  return (
+    countLabels(phrases, 'excludedScreen') > 0 ||
+    countLabels(phrases, 'unrelatedScreen') >= Math.max(minLabelCount, orderTermCount)
+  );
 }
 
 /** Any screen may float a "View cart" button, so checkout terms count only without a sign of a past order. */
@@ -42,8 +47,8 @@ function hasHistoryHeading(phrases) {
 
 function isAboutFood(phrases, drafts) {
   const orderTerms = phrases.filter(isOrderTerm);
-  // A chat message is "Delivered" too.
-  if (drafts.every(({ total }) => total === null))
+  // A chat message is "Delivered" too, but its amounts stand among free words.
+  if (!phrases.some((phrase) => hasPrice(phrase) && phrase.freeWordCount <= 1))
     return orderTerms.some(({ label }) => !isOnlyTerm(label, 'completed'));
   if (orderTerms.length > 0) return true;
 
@@ -63,8 +68,10 @@ export function isOrderReceipt(lines) {
 export function isOrderList(lines, drafts) {
   const phrases = listPhrases(lines);
   const datedTotalCount = drafts.filter(({ printedDate, total }) => printedDate && total !== null).length;
-  if (isUnrelated(phrases) || (datedTotalCount <= 1 && isCheckout(phrases))) return false;
-  if (hasHistoryHeading(phrases)) return true;
+  if (datedTotalCount <= 1 && isCheckout(phrases)) return false;
+  // Under "Past orders", one unrelated term is a tab or part of a name: "Dine in", "Road Trip Diner".
+  if (hasHistoryHeading(phrases)) return !isUnrelated(phrases, 2);
+  if (isUnrelated(phrases)) return false;
 
   // A menu has names and prices too, but neither dates nor statuses.
   const pastOrderCount = Math.max(datedTotalCount, phrases.filter(isStatus).length);

@@ -7,7 +7,7 @@ import { parseReceipt } from './receipt/parseReceipt.js';
 import { buildLines, listPhrases } from './text/buildLines.js';
 import { removeDecoration } from './text/removeDecoration.js';
 
-// Later stages compare phrases in pairs. A capture of 200 orders has about half as many.
+// This bounds the work for one image. A capture of 200 orders has about half as many.
 const MAX_PHRASE_COUNT = 2500;
 
 function readDrafts(lines, imageWidth) {

@@ -187,4 +187,39 @@ describe('parseScreenshot warnings on lists', () => {
       Dec 2`;
     assert.deepEqual(readFields(screen, ['warnings']), [[['low_confidence']]]);
   });
+
+  for (const status of ['Payment not completed', "We couldn't deliver this order", 'Full refund']) {
+    test(`marks "${status}" as cancelled`, () => {
+      const screen = `
+        *Blue Door
+        Dec 9 · 2 items · $21.50
+        ${status}`;
+      assert.deepEqual(readFields(screen, ['status']), [['cancelled']]);
+    });
+  }
+
+  test('flags a row whose unknown word differs from that of the other rows', () => {
+    const screen = `
+      *Pizza Place          $21.50
+      Dec 9 · Terminée
+
+      *Golden Wok           $18.00
+      Dec 2 · Annulée
+
+      *Taco Loco            $9.25
+      Dec 1 · Terminée`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[[]], [['low_confidence']], [[]]]);
+  });
+
+  test('keeps a dated banner from shifting the year of later rows', () => {
+    const screen = `
+      *Pizza Place
+      Dec 9 · $21.50
+
+      Feb 7 · $9.99
+
+      *Taco Loco
+      Dec 1 · $9.25`;
+    assert.deepEqual(readFields(screen, ['date']).at(-1), ['2026-12-01']);
+  });
 });

@@ -60,6 +60,36 @@ const SCREENS_WITHOUT_ORDERS = {
     Trip fare             $14.00
     Booking Fee           $2.00
     Total                 $16.00`,
+  'a checkout with a wallet button': `
+    *Taco Loco
+    Subtotal              $20.00
+    Total                 $20.00
+    *Pay with Apple Pay`,
+  'a chat with an amount in a short message': `
+    *Sam
+    Yesterday 7:42 PM
+    Sure, sending $23.25 now
+    Delivered`,
+  "a courier's earnings": `
+    *Earnings
+
+    *Taco Loco            $7.25
+    Delivery · Jan 3
+
+    *Pizza Place          $8.25
+    Delivery · Jan 2`,
+  "a shop's order history": `
+    *Your orders
+
+    *Desk Lamp            $12.99
+    Delivered Dec 12
+    Return or replace items`,
+  'a voucher list': `
+    *Taco Loco            $5.00
+    Use by Jan 28, 2027
+
+    *Pizza Place          $6.00
+    Use by Jan 27, 2027`,
   'an empty history': `
     *Past orders
     Nothing here yet`,
@@ -87,6 +117,15 @@ describe('parseScreenshot on screens without orders', () => {
       Dec 9 · $9.25 · Delivered
 
       View cart`;
+    assert.equal(parseScreenText(screen).orders.length, 1);
+  });
+
+  test('reads a history with one unrelated term', () => {
+    const screen = `
+      *Past orders
+
+      *Road Trip Diner
+      Dec 9 · $9.25`;
     assert.equal(parseScreenText(screen).orders.length, 1);
   });
 });

@@ -183,4 +183,13 @@ describe('parseScreenshot on the bill of a receipt', () => {
       Bottom line           $24.00`;
     assert.deepEqual(readFields(screen, ['total', 'fees', 'tips', 'warnings']), [[2400, 200, 300, []]]);
   });
+
+  test('reads a line labeled Food as the food amount', () => {
+    const screen = `
+      *Blue Door
+      Food                  $20.00
+      Delivery              $2.00
+      Total                 $22.00`;
+    assert.deepEqual(readFields(screen, ['food_amount']), [[2000]]);
+  });
 });

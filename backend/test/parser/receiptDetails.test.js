@@ -137,4 +137,21 @@ describe('parseScreenshot on the details of a receipt', () => {
       Total                 $20.00`;
     assert.deepEqual(readFields(screen, ['restaurant']), [['The Old Harbor Fish and Oyster Restaurant']]);
   });
+
+  test('skips the customer name that a greeting wraps onto', () => {
+    const screen = `
+      *Thanks for your order,
+      *Jordan
+
+      Blue Door
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('reads a name that ends in an exclamation mark', () => {
+    const screen = `
+      *Blue Door!
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door!']]);
+  });
 });

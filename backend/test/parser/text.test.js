@@ -44,6 +44,9 @@ describe('repairText', () => {
   const cases = [
     ['f87.85', '£87.85'],
     ['$O.99', '$0.99'],
+    ['99p', '£0.99'],
+    ['Dragon ll', 'Dragon II'],
+    ['Dec ll', 'Dec 11'],
     ['270ctober', '27October'],
     ['£l1.38', '£11.38'],
     ['£1 6.26', '£16.26'],

@@ -53,6 +53,14 @@ describe('findDate', () => {
     assert.equal(findDate('Delivered Mon, Oct 19 by Sam').text, 'Mon, Oct 19');
   });
 
+  test('reads an abbreviated weekday before a time', () => {
+    assert.equal(findDate('Mon 11:24 AM').weekday, 1);
+  });
+
+  test('reads minutes ago as today', () => {
+    assert.equal(findDate('45 min ago').daysAgo, 0);
+  });
+
   test('does not read a duration in minutes as the Indonesian Sunday', () => {
     assert.equal(findDate('25 min, 3 Dec').weekday, null);
   });

@@ -7,20 +7,16 @@ import { hasName } from './markNames.js';
 // A heading is about as far from the order above as from the one below; an order's last line is much nearer.
 const MIN_GAP_RATIO = 0.75;
 
-/** Tests whether the gap above `line` is about the widest between the names on either side of it. */
-function startsSection(line, lines) {
-  const startIndex = Math.max(
-    0,
-    lines.findLastIndex((other) => other.top < line.top && hasName(other)),
-  );
-  const endIndex = lines.findIndex((other) => other.top > line.top && hasName(other));
-  if (endIndex === -1) return false;
-  if (line === lines[0]) return true;
-  const getGapAbove = (other) => getGap(lines[lines.indexOf(other) - 1], other);
-  return (
-    getGapAbove(line) >=
-    MIN_GAP_RATIO * Math.max(...lines.slice(startIndex + 1, endIndex + 1).map(getGapAbove))
-  );
+/** Returns the lines whose gap above is about the widest between the names on either side of them. */
+function findSectionStarts(lines) {
+  const nameIndexes = [...lines.keys()].filter((index) => hasName(lines[index]));
+  const laterStarts = nameIndexes.flatMap((endIndex, position) => {
+    const section = lines.slice(nameIndexes[position - 1] ?? 0, endIndex + 1);
+    const gaps = section.slice(1).map((line, index) => getGap(section[index], line));
+    const minGap = MIN_GAP_RATIO * Math.max(...gaps);
+    return section.slice(1, -1).filter((_, index) => gaps[index] >= minGap);
+  });
+  return nameIndexes[0] > 0 ? [lines[0], ...laterStarts] : laterStarts;
 }
 
 function isLoneDate({ phrases }) {
@@ -38,28 +34,31 @@ function resemblesHeading({ phrases }, heading) {
 }
 
 /** Includes headings whose date is unreadable, so that the orders below them inherit no earlier day. */
-function findDayHeadings(lines) {
+function findDayHeadings(lines, sectionStarts) {
   const dayLines = lines.filter(({ phrases }) => phrases.some(hasClearDay));
-  const headings = dayLines.filter((line) => isLoneDate(line) && startsSection(line, lines));
+  const headings = dayLines.filter((line) => isLoneDate(line) && sectionStarts.includes(line));
   if (headings.length === 0 || headings.length < dayLines.length / 2) return [];
   return lines.filter(
-    (line) => isLoneDate(line) || (resemblesHeading(line, headings[0]) && startsSection(line, lines)),
+    (line) => isLoneDate(line) || (resemblesHeading(line, headings[0]) && sectionStarts.includes(line)),
   );
 }
 
-function findMonthHeadings(lines) {
-  return lines.filter((line) => isLoneDate(line) && !line.phrases.some(hasDay));
+/** The month may be followed by its order count and its sum. */
+function isMonthHeading({ phrases }) {
+  return (
+    isLoneDate({ phrases: phrases.slice(0, 1) }) &&
+    !phrases.some((phrase) => hasDay(phrase) || phrase.isNamePart)
+  );
 }
 
 /**
  * A status is a heading, not one order's badge, when it is heavier than the names. In the names' own style
  * it is one only beside a "Completed" heading, since a list may badge only its cancelled orders.
  */
-function findStatusHeadings(lines) {
+function findStatusHeadings(lines, sectionStarts) {
   const name = listPhrases(lines).find((phrase) => phrase.name);
-  const statusLines = lines.filter(
-    (line) =>
-      line.phrases.every(({ status, text }) => status && !/\d/.test(text)) && startsSection(line, lines),
+  const statusLines = sectionStarts.filter(({ phrases }) =>
+    phrases.every(({ status, text }) => status && !/\d/.test(text)),
   );
   const hasCompletedHeading = statusLines.some(({ phrases }) => phrases[0].status === 'completed');
   return statusLines.filter(({ phrases: [phrase] }) =>
@@ -69,9 +68,10 @@ function findStatusHeadings(lines) {
 
 /** Returns the heading lines of each kind, from top to bottom. */
 export function findHeadings(lines) {
+  const sectionStarts = findSectionStarts(lines);
   return {
-    days: findDayHeadings(lines),
-    months: findMonthHeadings(lines),
-    statuses: findStatusHeadings(lines),
+    days: findDayHeadings(lines, sectionStarts),
+    months: lines.filter(isMonthHeading),
+    statuses: findStatusHeadings(lines, sectionStarts),
   };
 }

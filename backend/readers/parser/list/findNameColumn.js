@@ -1,7 +1,17 @@
 /** A list prints every restaurant in one style and column: the most prominent that recurs once per order. */
 import { inferCuisine } from '@doughkeep/core/cuisines';
-import { ALIGNMENTS, calculateMedian, findBest, getProminence, isAligned, isSameStyle } from '../geometry.js';
+import {
+  ALIGNMENTS,
+  calculateMedian,
+  findBest,
+  getGap,
+  getProminence,
+  isAligned,
+  isSameStyle,
+} from '../geometry.js';
+import { listPhrases } from '../text/buildLines.js';
 import { hasClearDay, hasPrice, isInteger, isPossibleName } from '../text/phraseQueries.js';
+import { isOnlyTerm } from '../vocabulary/index.js';
 
 // Relative to the screen's median. Beyond it, heavier text is a title and no likelier to be a name.
 const MAX_RELATIVE_PROMINENCE = 1.9;
@@ -14,11 +24,28 @@ const REPEATED_TEXT_FACTOR = 0.72;
 const RIGHT_HALF_FACTOR = 0.85;
 const ALIGNMENT_FACTORS = { left: 1, center: 0.85, right: 0.85 };
 
+// Most rows start with the name, so text below the widest gaps outweighs slightly heavier text.
+const ROW_START_FACTOR = 1.35;
+// As a fraction of the gap between rows.
+const MIN_ROW_START_GAP = 0.9;
+
 function estimateOrderCount(phrases) {
   const counts = [hasClearDay, hasPrice, ({ status }) => status].map(
     (predicate) => phrases.filter(predicate).length,
   );
   return Math.max(1, calculateMedian(counts));
+}
+
+/** Returns the set of phrases on the lines below the `orderCount` widest gaps. */
+function findRowStarts(lines, orderCount) {
+  const gaps = lines.map((line, index) => (index === 0 ? Infinity : getGap(lines[index - 1], line)));
+  const rowGap = gaps.toSorted((first, second) => second - first)[orderCount - 1];
+  return new Set(listPhrases(lines.filter((_, index) => gaps[index] >= rowGap * MIN_ROW_START_GAP)));
+}
+
+function calculateRowStartFactor({ members }, rowStarts) {
+  const startCount = members.filter((member) => rowStarts.has(member)).length;
+  return startCount > 1 && startCount >= members.length / 2 ? ROW_START_FACTOR : 1;
 }
 
 function buildColumn(sample, candidates, alignment) {
@@ -41,10 +68,17 @@ function calculatePenaltyFactor({ members, alignment }, imageWidth) {
 }
 
 /** Returns the phrases, from top to bottom, that have the style and the position of a restaurant's name. */
-export function findNameColumn(phrases, imageWidth) {
+export function findNameColumn(lines, imageWidth) {
+  const phrases = listPhrases(lines);
   const candidates = phrases.filter((phrase) => isPossibleName(phrase) && !hasClearDay(phrase));
   if (candidates.length === 0) return [];
   const orderCount = estimateOrderCount(phrases);
+  const labelledNames = candidates.filter(
+    ({ text }) => text.includes(':') && isOnlyTerm(text.split(':')[0], 'restaurantLabel'),
+  );
+  if (labelledNames.length > orderCount / 2) return labelledNames;
+
+  const rowStarts = findRowStarts(lines, orderCount);
   const maxProminence = MAX_RELATIVE_PROMINENCE * calculateMedian(phrases.map(getProminence));
 
   const columns = ALIGNMENTS.flatMap((alignment) =>
@@ -53,7 +87,8 @@ export function findNameColumn(phrases, imageWidth) {
   const { members, alignment } = findBest(columns, (column) => {
     const prominence = Math.min(maxProminence, calculateMedian(column.members.map(getProminence)));
     const coverage = Math.min(1, new Set(column.members.map(({ top }) => top)).size / orderCount);
-    return prominence * Math.sqrt(coverage) * calculatePenaltyFactor(column, imageWidth);
+    const factor = calculatePenaltyFactor(column, imageWidth) * calculateRowStartFactor(column, rowStarts);
+    return prominence * Math.sqrt(coverage) * factor;
   });
 
   // Regrouping around the typical member recovers names that an atypical sample left out, and "1947".

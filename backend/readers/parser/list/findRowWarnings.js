@@ -5,44 +5,67 @@ import { findReadingWarnings } from '../text/findReadingWarnings.js';
 import { hasClearDay } from '../text/phraseQueries.js';
 
 const EDGE_INDEXES = [0, -1];
-const FIELD_NAMES = ['namePhrase', 'datePhrase', 'timePhrase', 'total'];
+const FIELD_NAMES = ['name', 'date', 'time', 'total'];
 
-function lacksUsualFeature(row, rows, hasFeature) {
-  return !hasFeature(row) && rows.filter(hasFeature).length >= rows.length / 2;
+const FEATURE_TESTS = {
+  name: ({ namePhrase }) => namePhrase,
+  date: ({ datePhrase }) => datePhrase,
+  time: ({ timePhrase }) => timePhrase,
+  total: ({ total }) => total,
+  status: ({ statusPhrase }) => statusPhrase,
+  marker: ({ total }) => total?.price.hasMarker,
+  decimals: ({ total }) => /[.,]\d\d(?!\d)/.test(total?.price.text),
+  clearDay: ({ datePhrase }) => datePhrase && hasClearDay(datePhrase),
+  meridiem: ({ timePhrase }) => /\d ?[ap]\.? ?m/i.test(timePhrase?.text),
+};
+
+function getFreeLetters({ freeTexts }) {
+  return freeTexts.join('').replace(/\P{L}/gu, '');
 }
 
-function lacksUsualField(row, rows) {
-  return FIELD_NAMES.some((name) => lacksUsualFeature(row, rows, (other) => other[name]));
+/** Returns the string that fills more than half of `values`, or undefined. */
+function findMajority(values) {
+  const median = values.toSorted()[Math.floor(values.length / 2)];
+  return values.filter((value) => value === median).length > values.length / 2 ? median : undefined;
 }
 
-/** A missing symbol may have been read as a digit, and a missing separator multiplies the amount. */
-function hasMalformedTotal(row, rows) {
-  if (!row.total) return false;
-  const lacksDecimals = lacksUsualFeature(row, rows, ({ total }) => /[.,]\d\d(?!\d)/.test(total?.price.text));
-  return (
-    lacksUsualFeature(row, rows, ({ total }) => total?.price.hasMarker) ||
-    (lacksDecimals && !isPricedInWholeUnits(row.total.price.currency))
-  );
+function isStatusLine({ lines, statusPhrase }, lineIndex) {
+  return lines.at(lineIndex).phrases.every((phrase) => phrase === statusPhrase);
 }
 
-/** Where the other rows say "Delivered", an unknown word may mean that this order was not. */
-function hasUnknownStatus(row, rows) {
-  const printsCompletion = rows.some(({ statusPhrase }) => statusPhrase?.status === 'completed');
-  return (
-    printsCompletion &&
-    !row.isPartlyRefunded &&
-    lacksUsualFeature(row, rows, ({ statusPhrase }) => statusPhrase)
-  );
+/** Collects what each row is compared with. */
+function summarizeRows(rows) {
+  const statusEdgeIndexes = EDGE_INDEXES.filter((index) => rows.some((row) => isStatusLine(row, index)));
+  return {
+    usualFeatures: Object.keys(FEATURE_TESTS).filter(
+      (feature) => rows.filter(FEATURE_TESTS[feature]).length >= rows.length / 2,
+    ),
+    usualFreeLetters: findMajority(rows.map(getFreeLetters)),
+    printsCompletion: rows.some(({ statusPhrase }) => statusPhrase?.status === 'completed'),
+    edgeRows: EDGE_INDEXES.map((index) => rows.at(index)),
+    statusEdgeRows: statusEdgeIndexes.map((index) => rows.at(index)),
+  };
 }
 
 /** Where "Cancelled" is a row's outermost line, the screen's edge can hide it and leave the row looking whole. */
-function mayHideStatus(row, rows) {
-  const isStatusOutermost = (index) =>
-    rows.some(({ lines, statusPhrase }) =>
-      lines.at(index).phrases.every((phrase) => phrase === statusPhrase),
-    );
+function isCutOff(row, missingFeatures, { edgeRows, statusEdgeRows }) {
+  const lacksField = FIELD_NAMES.some((name) => missingFeatures.has(name));
+  return (lacksField && edgeRows.includes(row)) || (!row.statusPhrase && statusEdgeRows.includes(row));
+}
+
+/** An unknown word may cancel an order: in place of "Delivered", or where most rows print the same words. */
+function hasUnknownStatus(row, missingFeatures, { printsCompletion, usualFreeLetters }) {
+  if (row.statusPhrase || row.isPartlyRefunded) return false;
+  const hasUnusualText = usualFreeLetters !== undefined && !usualFreeLetters.includes(getFreeLetters(row));
+  return hasUnusualText || (printsCompletion && missingFeatures.has('status'));
+}
+
+/** A missing symbol may have been read as a digit, and a missing separator multiplies the amount. */
+function hasMalformedTotal({ total }, missingFeatures) {
+  if (!total) return false;
   return (
-    !row.statusPhrase && EDGE_INDEXES.some((index) => row === rows.at(index) && isStatusOutermost(index))
+    missingFeatures.has('marker') ||
+    (missingFeatures.has('decimals') && !isPricedInWholeUnits(total.price.currency))
   );
 }
 
@@ -53,12 +76,8 @@ function hasCompetingAmount({ total, otherAmounts }) {
 }
 
 /** Tests for a date inside other text, and for a time that lost its "PM". */
-function hasDoubtfulDate(row, rows) {
-  const isEmbedded = lacksUsualFeature(row, rows, ({ datePhrase }) => datePhrase && hasClearDay(datePhrase));
-  const lacksMeridiem = lacksUsualFeature(row, rows, ({ timePhrase }) =>
-    /\d ?[ap]\.? ?m/i.test(timePhrase?.text),
-  );
-  return (row.datePhrase && isEmbedded) || (row.timePhrase && lacksMeridiem);
+function hasDoubtfulDate({ datePhrase, timePhrase }, missingFeatures) {
+  return (datePhrase && missingFeatures.has('clearDay')) || (timePhrase && missingFeatures.has('meridiem'));
 }
 
 /** Tests for two days or two statuses, one of which may belong to a neighbor. */
@@ -71,15 +90,25 @@ function hasConflictingFields({ lines, isPartlyRefunded }) {
   );
 }
 
-/** @param {import('./readRow.js').Row} row One of `rows`. */
-export function findRowWarnings(row, rows) {
+function listWarnings(row, summary) {
+  const missingFeatures = new Set(summary.usualFeatures.filter((feature) => !FEATURE_TESTS[feature](row)));
   const warnings = findReadingWarnings([row.namePhrase, row.datePhrase, row.timePhrase, row.total?.phrase]);
-  const isAtEdge = EDGE_INDEXES.some((index) => row === rows.at(index));
-  if ((isAtEdge && lacksUsualField(row, rows)) || mayHideStatus(row, rows)) warnings.push('cut_off');
-  if (hasUnknownStatus(row, rows)) warnings.push(isAtEdge ? 'cut_off' : 'low_confidence');
-  if (hasMalformedTotal(row, rows)) warnings.push('low_confidence');
+  if (isCutOff(row, missingFeatures, summary)) warnings.push('cut_off');
+  if (hasUnknownStatus(row, missingFeatures, summary)) {
+    warnings.push(summary.edgeRows.includes(row) ? 'cut_off' : 'low_confidence');
+  }
+  if (hasMalformedTotal(row, missingFeatures)) warnings.push('low_confidence');
   if (hasConflictingFields(row) || !row.isBoundaryCertain) warnings.push('low_confidence');
   if (hasCompetingAmount(row) || row.isPartlyRefunded) warnings.push('ambiguous_total');
-  if (hasDoubtfulDate(row, rows)) warnings.push('ambiguous_date');
+  if (hasDoubtfulDate(row, missingFeatures)) warnings.push('ambiguous_date');
   return warnings;
+}
+
+/**
+ * @param {import('./readRow.js').Row[]} rows
+ * @returns {string[][]} The warning codes of each row.
+ */
+export function findRowWarnings(rows) {
+  const summary = summarizeRows(rows);
+  return rows.map((row) => listWarnings(row, summary));
 }

@@ -1,4 +1,3 @@
-import { readBill } from '../receipt/readBill.js';
 import { listPhrases } from '../text/buildLines.js';
 import { hasClearDay, hasPrice, isInteger } from '../text/phraseQueries.js';
 import { isOnlyTerm } from '../vocabulary/index.js';
@@ -6,6 +5,7 @@ import { findHeadings } from './findHeadings.js';
 import { findRowWarnings } from './findRowWarnings.js';
 import { RANKS } from './findTotalCandidates.js';
 import { markNames } from './markNames.js';
+import { readCharges } from './readCharges.js';
 import { readRow } from './readRow.js';
 import { splitRows } from './splitRows.js';
 
@@ -52,28 +52,18 @@ function isOrder({ namePhrase, datePhrase, total, statusPhrase, isRide }) {
   return Boolean(isIdentified) && !isRide;
 }
 
-/** A card's charges count only when they add up to its total. */
-function readCharges({ lines, total }) {
-  const bill = total?.rank === RANKS.labelled ? readBill(lines) : null;
-  const { foodAmount = null, fees = null, tips = null } = bill?.warnings.length === 0 ? bill : {};
-  return { foodAmount, fees, tips };
-}
-
-function buildDraft(row, rows) {
+function buildDraft(row, warnings) {
   const printedDate = row.datePhrase?.printedDate;
-  const itemPhrases = listPhrases(row.lines).filter(
-    (phrase) => phrase.freeWordCount > 0 && !phrase.isNamePart,
-  );
   return {
     restaurant: row.namePhrase?.name ?? null,
-    itemNames: itemPhrases.map(({ label }) => label),
+    itemNames: row.freeTexts,
     printedDate: printedDate ? { ...printedDate, year: printedDate.year ?? row.headingYear ?? null } : null,
     time: row.timePhrase?.time ?? null,
     currency: row.total?.price.currency ?? null,
     total: row.total ? Math.abs(row.total.price.amount) : null,
     ...readCharges(row),
     isCancelled: row.statusPhrase?.status === 'cancelled',
-    warnings: findRowWarnings(row, rows),
+    warnings,
   };
 }
 
@@ -81,5 +71,6 @@ function buildDraft(row, rows) {
 export function parseList(lines, imageWidth) {
   const namedLines = markNames(discardIntegerPrices(removeIntroduction(lines)), imageWidth);
   const rows = discardItemPrices(readRows(namedLines)).filter(isOrder);
-  return rows.map((row) => buildDraft(row, rows));
+  const warningsByRow = findRowWarnings(rows);
+  return rows.map((row, index) => buildDraft(row, warningsByRow[index]));
 }

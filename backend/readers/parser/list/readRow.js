@@ -16,13 +16,14 @@ import { findTotalCandidates } from './findTotalCandidates.js';
  * @property {object} [statusPhrase]
  * @property {{price: object, phrase: object, rank: number}} [total]
  * @property {object[]} otherAmounts The candidates for the total that have another amount.
+ * @property {string[]} freeTexts The labels with free words outside the name, such as items.
  * @property {boolean} isPartlyRefunded
  * @property {boolean} isRide
  * @property {boolean} [isBoundaryCertain] Set by parseList.
  */
 
-function findHeadingPhrase(headings, [firstLine]) {
-  return headings.findLast(({ top }) => top < firstLine.top)?.phrases.at(-1);
+function findHeadingPhrases(headings, [firstLine]) {
+  return headings.findLast(({ top }) => top < firstLine.top)?.phrases ?? [];
 }
 
 /** Of two equally ranked amounts, the lower is the promotional price that was charged. */
@@ -45,18 +46,21 @@ export function readRow(lines, headings) {
   const candidates = lines.flatMap(findTotalCandidates);
   const total = selectTotal(candidates);
   const statusPhrases = phrases.filter((phrase) => phrase.status && !isPartialRefund(phrase, total));
-  const datePhrase = findDatePhrase([...phrases, findHeadingPhrase(headings.days, lines)].filter(Boolean));
+  const datePhrase = findDatePhrase([...phrases, ...findHeadingPhrases(headings.days, lines)]);
   return {
     lines,
     namePhrase: phrases.find(({ name }) => name),
     datePhrase,
-    headingYear: findHeadingPhrase(headings.months, lines)?.printedDate.year,
+    headingYear: findHeadingPhrases(headings.months, lines)[0]?.printedDate.year,
     timePhrase: findTimePhrase(datePhrase, phrases),
     statusPhrase:
       findBest(statusPhrases, ({ status }) => Number(status === 'cancelled')) ??
-      findHeadingPhrase(headings.statuses, lines),
+      findHeadingPhrases(headings.statuses, lines)[0],
     total,
     otherAmounts: candidates.filter(({ price }) => price.amount !== total.price.amount),
+    freeTexts: phrases
+      .filter((phrase) => phrase.freeWordCount > 0 && !phrase.isNamePart)
+      .map(({ label }) => label),
     isPartlyRefunded: phrases.some((phrase) => isPartialRefund(phrase, total)),
     isRide: phrases.some(({ label }) => hasTerm(label, 'ride') || isOnlyTerm(label, 'vehicle')),
   };

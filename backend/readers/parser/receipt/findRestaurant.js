@@ -1,5 +1,13 @@
 import { inferCuisine } from '@doughkeep/core/cuisines';
-import { findBest, getGap, getHeight, getMiddle, getProminence, isDirectlyBelow } from '../geometry.js';
+import {
+  findBest,
+  getGap,
+  getHeight,
+  getMiddle,
+  getProminence,
+  isDirectlyBelow,
+  listNeighbors,
+} from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
 import { classifyLabel } from '../text/classifyLabel.js';
 import { estimateColumnWidth, findNameParts, joinNameParts } from '../text/readName.js';
@@ -12,6 +20,8 @@ const MAX_LABEL_GAP = 1.8;
 const MAX_LABEL_OFFSET = 36;
 const MAX_NAME_WORD_COUNT = 8;
 const NON_NAME_KINDS = ['personLabel', 'greeting', 'receiptHeading', 'serviceName', 'action'];
+// "How was it?", but not "Taco Time!"
+const MESSAGE_PATTERN = / \p{Ll}.*[?!]$/u;
 
 // Factors of an unlabelled candidate's prominence.
 const CUISINE_FACTOR = 1.3;
@@ -24,12 +34,13 @@ function isCandidate(phrase) {
     !hasClearDay(phrase) &&
     phrase.status === null &&
     !NON_NAME_KINDS.some((kind) => hasTerm(phrase.text, kind)) &&
-    !/[?!]$/.test(phrase.text)
+    !MESSAGE_PATTERN.test(phrase.text)
   );
 }
 
 function findValueOfLabel(label, phrases) {
-  return phrases.slice(phrases.indexOf(label) + 1).find((phrase) => {
+  const neighbors = listNeighbors(phrases, label);
+  return neighbors.slice(neighbors.indexOf(label) + 1).find((phrase) => {
     const isBeside = phrase.top < getMiddle(label);
     const overlapsHorizontally = phrase.left < label.right && phrase.right > label.left;
     return isBeside || (overlapsHorizontally && getGap(label, phrase) <= MAX_LABEL_GAP * getHeight(phrase));
@@ -58,15 +69,23 @@ function findLabelledName(phrase, phrases) {
   return value && isCandidate(value) ? value : undefined;
 }
 
-function isPersonName(phrase, line, phrases) {
-  return phrases.some(
-    (label) =>
-      label.freeWordCount <= 1 &&
-      hasTerm(label.text, 'personLabel') &&
-      (line.phrases.includes(label) ||
-        findValueOfLabel(label, phrases) === phrase ||
-        isDirectlyBelow(label, phrase)),
+/** Includes a greeting that wraps before the customer's name. */
+function isPersonLabel({ text, freeWordCount }) {
+  return (
+    (freeWordCount <= 1 && hasTerm(text, 'personLabel')) || (text.endsWith(',') && hasTerm(text, 'greeting'))
   );
+}
+
+/** Returns the set of phrases beside or below a label such as "Your courier". */
+function findPersonNames(lines, phrases) {
+  const besideLabels = listPhrases(lines.filter((line) => line.phrases.some(isPersonLabel)));
+  const belowLabels = phrases
+    .filter(isPersonLabel)
+    .flatMap((label) => [
+      findValueOfLabel(label, phrases),
+      listNeighbors(phrases, label).find((phrase) => isDirectlyBelow(label, phrase)),
+    ]);
+  return new Set([...besideLabels, ...belowLabels]);
 }
 
 function isItemLine({ phrases }) {
@@ -80,11 +99,10 @@ function isItemLine({ phrases }) {
 function findProminentName(lines, phrases) {
   const itemsTop = lines.find(isItemLine)?.top ?? Infinity;
   const hasItemCount = (phrase) =>
-    phrases.some((other) => other.isItemCount && isDirectlyBelow(phrase, other));
-  const candidates = lines
-    .flatMap((line) =>
-      line.phrases.filter((phrase) => isCandidate(phrase) && !isPersonName(phrase, line, phrases)),
-    )
+    listNeighbors(phrases, phrase).some((other) => other.isItemCount && isDirectlyBelow(phrase, other));
+  const personNames = findPersonNames(lines, phrases);
+  const candidates = phrases
+    .filter((phrase) => isCandidate(phrase) && !personNames.has(phrase))
     .filter((phrase) => phrase.top < itemsTop || hasItemCount(phrase));
   return findBest(
     candidates,

@@ -1,3 +1,5 @@
+import { isOnlyTerm } from '../vocabulary/index.js';
+
 const CHARGE_KINDS = ['fee', 'tax', 'tip'];
 const SUMMED_KINDS = [...CHARGE_KINDS, 'discount', 'otherCharge', null];
 
@@ -17,7 +19,8 @@ function findChargeStart(entries) {
 }
 
 function isItem({ kind, labelPhrase }) {
-  return labelPhrase?.freeWordCount > 0 && (kind === null || kind === 'tip');
+  if (!labelPhrase || (kind !== null && kind !== 'tip')) return false;
+  return labelPhrase.freeWordCount > 0 || isOnlyTerm(labelPhrase.label, 'food');
 }
 
 /** Below the charges, the total may be a payment, or have an unknown label or none. */

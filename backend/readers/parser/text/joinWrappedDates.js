@@ -1,5 +1,5 @@
 import { findDate, findTime } from '@doughkeep/core/dateText';
-import { isDirectlyBelow, isSameStyle } from '../geometry.js';
+import { getMiddle, isDirectlyBelow, isSameStyle, listNeighbors } from '../geometry.js';
 
 /** Returns how many characters at the start of `lower` finish a date or time that begins in `upper`. */
 function measureOverflow(upper, lower) {
@@ -15,9 +15,11 @@ function measureOverflow(upper, lower) {
 
 /** Moves the end of a date or time that wrapped, such as the "PM" of "8:37 PM", up to its beginning. */
 export function joinWrappedDates(textBoxes) {
-  const joinedBoxes = textBoxes.map((textBox) => ({ ...textBox }));
+  const joinedBoxes = textBoxes
+    .map((textBox) => ({ ...textBox }))
+    .sort((first, second) => getMiddle(first) - getMiddle(second));
   for (const upper of joinedBoxes) {
-    const lower = joinedBoxes.find((textBox) => isDirectlyBelow(upper, textBox));
+    const lower = listNeighbors(joinedBoxes, upper).find((textBox) => isDirectlyBelow(upper, textBox));
     const overflow = lower ? measureOverflow(upper, lower) : 0;
     if (overflow === 0) continue;
     upper.text = `${upper.text} ${lower.text.slice(0, overflow)}`;

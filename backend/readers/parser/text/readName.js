@@ -1,5 +1,5 @@
 import { MAX_RESTAURANT_LENGTH } from '@doughkeep/core/orders';
-import { isBeside, isDirectlyBelow, isSameStyle } from '../geometry.js';
+import { isBeside, isDirectlyBelow, isSameStyle, listNeighbors } from '../geometry.js';
 import { classifyLabel } from './classifyLabel.js';
 import { hasClearDay, hasPrice, isPossibleName } from './phraseQueries.js';
 
@@ -44,13 +44,10 @@ export function findNameParts(firstPhrase, phrases, columnWidth) {
   const parts = [firstPhrase];
   while (parts.length < MAX_NAME_LINE_COUNT) {
     const upper = parts.at(-1);
-    const lower = phrases.find((phrase) => canContinueName(upper, phrase));
-    if (
-      !lower ||
-      haveSeparatePrices(upper, lower, phrases) ||
-      !isLineFull(upper, lower, phrases, columnWidth)
-    )
-      break;
+    const neighbors = listNeighbors(phrases, upper);
+    const lower = neighbors.find((phrase) => canContinueName(upper, phrase));
+    if (!lower || haveSeparatePrices(upper, lower, neighbors)) break;
+    if (!isLineFull(upper, lower, neighbors, columnWidth)) break;
     parts.push(lower);
   }
   return parts;

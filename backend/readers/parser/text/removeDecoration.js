@@ -1,4 +1,4 @@
-import { getHeight, getMiddle, isAligned } from '../geometry.js';
+import { getHeight, getMiddle, isAligned, listNeighbors } from '../geometry.js';
 import { groupIntoLines, listPhrases } from './buildLines.js';
 import { hasPrice, isPossibleName } from './phraseQueries.js';
 
@@ -33,7 +33,7 @@ function isFilterBar({ phrases }) {
 /** Tests for text in a thumbnail: it stands to the left of two lines of one left-aligned column. */
 function isLogoText(phrase, phrases, { width }) {
   if (phrase.freeWordCount === 0 || phrase.right > width * MAX_THUMBNAIL_RIGHT) return false;
-  const neighbors = phrases.filter(
+  const neighbors = listNeighbors(phrases, phrase).filter(
     (other) =>
       other.left > phrase.right &&
       other.left < width * MAX_TEXT_COLUMN_LEFT &&

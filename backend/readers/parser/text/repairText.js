@@ -1,5 +1,11 @@
+import { parseMonthName } from '@doughkeep/core/dateText';
+
 function replaceLettersWithDigits(text) {
   return text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1');
+}
+
+function restoreRomanNumeral(match, word, numeral) {
+  return parseMonthName(word) ? match : `${word} ${'I'.repeat(numeral.length)}`;
 }
 
 /** Each repair is the two arguments of String.replace. */
@@ -16,10 +22,14 @@ const REPAIRS = [
   // "f87.85", "S12.50"
   [/(?<![\p{L}\d])f(?=\d+\.\d\d\b)/gu, '£'],
   [/(?<![\p{L}\d])S(?=\d+\.\d\d\b)/gu, '$'],
+  // "99p"
+  [/^(\d\d)p$/, '£0.$1'],
   // "$O.99", "Rsl12", "RpO"
   [/(?<=[$£€₹]|\bR[ps]\.? ?)[\dOoIl][\dOoIl.,]*(?!\p{L})/gu, replaceLettersWithDigits],
   // "l1.38", "2O26", "1O:31", but not the unit in "0.5l"
   [/(?<![\p{L}\d])(?=[OIl.,:/]{0,4}\d)[\dOIl.,:/]*[\dO](?![\p{L}\d])/gu, replaceLettersWithDigits],
+  // "Dragon ll", but not "Dec ll"
+  [/(\p{L}+) ([Il]{2,3})$/u, restoreRomanNumeral],
   // "l item", "Dec 1l", "1lth", "lx"
   [/(?<![^ ])(?:[\dl]?l(?=(?:st|th|x)?(?![^ ,]))|l\d(?=th)|I(?=x ))/g, replaceLettersWithDigits],
   [/\b[li]{2}(?=th\b)/g, '11'],

@@ -1,7 +1,8 @@
 export const ENGLISH = {
   completed: 'delivered, completed, complete, picked up, collected, fulfilled, arrived, successful',
   cancelled: `cancelled, canceled, refunded, refund issued, refund processed, refund completed, rejected, failed,
-    declined, unsuccessful, not delivered, undelivered, voided`,
+    declined, unsuccessful, not delivered, undelivered, voided, not completed, incomplete, full refund,
+    couldn't deliver, could not deliver, unable to deliver, not accepted, not picked up, unfulfilled`,
   condition: 'be, if, once, when, cannot',
   refund: 'refund, refunded',
   partial: 'partial, partially, partly',
@@ -10,11 +11,13 @@ export const ENGLISH = {
   ride: `ride to, trip to, rebook, book again, uberx, uberxl, grabcar, grabbike, justgrab,
     grabexpress, goride, gocar, gosend, top up`,
 
+  food: 'food',
   subtotal: `subtotal, item total, items total, food total, basket total, total price, items cost, order value,
     total before tax`,
   total: 'total, paid, charged, amount',
-  fee: 'fee, fees, charge, charges, surcharge, packaging, packing, handling',
-  feeSubject: 'delivery, service, priority, small order, bag',
+  fee: 'fee, fees, charge, charges, surcharge, packaging, packing, handling, driver benefits',
+  feeSubject:
+    'delivery, standard delivery, express delivery, service, priority, small order, bag, carrier bag',
   tax: 'tax, taxes, vat, gst, cgst, sgst, igst, hst, pst, qst, sst',
   taxOnFee: 'tax on, gst on, vat on',
   tip: 'tip, tips, gratuity',
@@ -26,7 +29,7 @@ export const ENGLISH = {
     paid via, paid by, cash on delivery`,
   free: 'free, waived',
   promotion: `save, saved, saving, savings, off, spend, earn, earned, cashback, points, refer, invite, expires,
-    ends, valid, up to, orders over, per month, minimum`,
+    ends, valid, up to, orders over, per month, minimum, use by, renews`,
 
   historyHeading:
     'orders, my orders, your orders, past orders, previous orders, order history, recent orders',
@@ -55,8 +58,10 @@ export const ENGLISH = {
   checkoutScreen: `checkout, complete order, complete your order, review order, review your order,
      place order, place your, confirm order, to pay, pay now, add to cart, add to basket,
     add to order, view cart, view basket, your cart, your basket, my cart, add items, add more items,
-    add promo code, apply coupon, continue to payment, go to payment`,
+    add promo code, apply coupon, continue to payment, go to payment, pay with, slide to, swipe to, your bag,
+    view bag, submit order, proceed to`,
+  excludedScreen: 'track package, return or replace, return window, product review, earnings, cash out',
   unrelatedScreen: `balance, transactions, statement, transfer, direct debit, amount due, due date, shipping,
-    shipped, parcel, return window, text message, imessage, type a message, cashier, waiter, server, table no,
-    guests, dine in, visit again, change due, fare, trip, check in, flight, track package`,
+    shipped, parcel, text message, imessage, type a message, cashier, waiter, server, table no,
+    guests, dine in, visit again, change due, fare, trip, check in, flight`,
 };

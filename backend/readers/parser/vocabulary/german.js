@@ -9,6 +9,7 @@ export const GERMAN = {
   vehicle: 'fahrt',
   ride: 'fahrt nach, fahrt zum, fahrt zur, erneut buchen',
 
+  food: 'essen, speisen',
   subtotal: 'zwischensumme, warenwert, bestellwert',
   total: 'gesamt, gesamtbetrag, gesamtsumme, gesamtpreis, summe, endbetrag, betrag, bezahlt, insgesamt',
   fee: `gebühr, gebühren, lieferkosten, liefergebühr, servicegebühr, servicepauschale, mindermengenzuschlag,
@@ -42,5 +43,6 @@ export const GERMAN = {
   checkoutButton: 'weiter, bezahlen',
   checkoutScreen: `warenkorb, kasse, jetzt bestellen, zahlungspflichtig, kostenpflichtig, bestellen und bezahlen,
     bestellung aufgeben`,
+  excludedScreen: 'sendungsverfolgung, zurücksenden, einnahmen',
   unrelatedScreen: 'kontostand, umsätze, überweisung, lastschrift, versand, versandkosten, tisch, rückgeld',
 };

@@ -17,7 +17,7 @@ const WORDS = new Set(foldText(LANGUAGES.flatMap(Object.values).join()).match(/\
 
 /** Recognition adds and drops spaces and confuses "i" with "l", so a term's pattern allows all three. */
 function buildTermPattern(term) {
-  return [...term].map((letter) => ('il'.includes(letter) ? '[il]' : letter)).join('[ -]?');
+  return [...term].map((letter) => ('il'.includes(letter) ? '[il]' : letter)).join("[ '-]?");
 }
 
 function compileTerms(terms) {

@@ -8,6 +8,7 @@ export const INDONESIAN = {
   vehicle: 'mobil, motor',
   ride: 'perjalanan ke, isi saldo',
 
+  food: 'makanan',
   subtotal: 'total harga, harga',
   total: 'total pembayaran, total bayar, dibayar, jumlah',
   fee: 'biaya, ongkir, ongkos',
@@ -35,6 +36,8 @@ export const INDONESIAN = {
   orderScreen: 'pesanan, pesananmu, pemesanan, pesan lagi, diantar, pengiriman, ongkir',
   pastOrder: 'struk, dibayar, lunas, waktu pemesanan, pesan lagi',
   checkoutButton: 'lanjut, lanjutkan, bayar',
-  checkoutScreen: 'keranjang, pesan sekarang, buat pesanan, konfirmasi pesanan, bayar sekarang',
+  checkoutScreen:
+    'keranjang, pesan sekarang, pesan dan antar, buat pesanan, konfirmasi pesanan, bayar sekarang',
+  excludedScreen: 'lacak paket, pendapatan',
   unrelatedScreen: 'saldo, mutasi, rekening, kasir, meja, kembalian',
 };
