@@ -45,6 +45,14 @@ function hasHistoryHeading(phrases) {
   return phrases.slice(0, phrases.findIndex(hasPrice)).some(({ text }) => isOnlyTerm(text, 'historyHeading'));
 }
 
+function isCharge(phrase) {
+  return (
+    hasPrice(phrase) &&
+    phrase.freeWordCount === 0 &&
+    ['fee', 'tip'].some((kind) => hasTerm(phrase.label, kind))
+  );
+}
+
 function isAboutFood(phrases, drafts) {
   const orderTerms = phrases.filter(isOrderTerm);
   // A chat message is "Delivered" too, but its amounts stand among free words.
@@ -56,7 +64,10 @@ function isAboutFood(phrases, drafts) {
   const cuisineCount = drafts.filter(({ restaurant, itemNames }) =>
     inferCuisine(restaurant, itemNames),
   ).length;
-  return !hasDebits && (phrases.some(isStatus) || cuisineCount >= drafts.length * MIN_CUISINE_SHARE);
+  return (
+    !hasDebits &&
+    (phrases.some(isStatus) || phrases.some(isCharge) || cuisineCount >= drafts.length * MIN_CUISINE_SHARE)
+  );
 }
 
 export function isOrderReceipt(lines) {

@@ -66,4 +66,43 @@ describe('parseScreenshot on the names and amounts of list rows', () => {
       [150, null],
     ]);
   });
+
+  test('reads a total beside the order type "Delivery"', () => {
+    const screen = `
+      *Blue Door
+      Dec 9 · Delivery      $21.50`;
+    assert.deepEqual(readFields(screen, ['total']), [[2150]]);
+  });
+
+  test('separates fields that dashes join', () => {
+    const screen = `
+      Past orders
+
+      12/9/2026 - Blue Door - $21.50`;
+    assert.deepEqual(readFields(screen, ['date', 'restaurant', 'total']), [
+      ['2026-12-09', 'Blue Door', 2150],
+    ]);
+  });
+
+  test('takes the year from a year heading', () => {
+    const screen = `
+      *2024
+
+      *Blue Door            $21.50
+      Dec 9 · Delivered`;
+    assert.deepEqual(readFields(screen, ['date']), [['2024-12-09']]);
+  });
+
+  test('flags a last card whose labeled total is below the screen', () => {
+    const screen = `
+      *Blue Door
+      Dec 9 · Delivered
+      Food                  $20.00
+      Total                 $21.50
+
+      *Green Gate
+      Dec 2 · Delivered
+      Food                  $18.00`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[[]], [['cut_off']]]);
+  });
 });

@@ -149,7 +149,7 @@ describe('parseScreenshot on list layouts', () => {
     ]);
   });
 
-  test('takes the labelled total of a card with item prices', () => {
+  test('takes the labeled total of a card with item prices', () => {
     const screen = `
       *Blue Door            Dec 9
       Steak Tips            $14.00

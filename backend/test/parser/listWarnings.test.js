@@ -188,7 +188,12 @@ describe('parseScreenshot warnings on lists', () => {
     assert.deepEqual(readFields(screen, ['warnings']), [[['low_confidence']]]);
   });
 
-  for (const status of ['Payment not completed', "We couldn't deliver this order", 'Full refund']) {
+  for (const status of [
+    'Payment not completed',
+    "We couldn't deliver this order",
+    'Full refund',
+    'Refund initiated',
+  ]) {
     test(`marks "${status}" as cancelled`, () => {
       const screen = `
         *Blue Door

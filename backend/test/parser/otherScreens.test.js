@@ -90,6 +90,14 @@ const SCREENS_WITHOUT_ORDERS = {
 
     *Pizza Place          $6.00
     Use by Jan 27, 2027`,
+  'an item page': `
+    *Carnitas Taco        $4.50
+    Ordered Dec 12
+    Add 1 to order`,
+  'a membership bill': `
+    Monthly plan          $9.99
+    Total                 $9.99
+    Next billing date Feb 2, 2027`,
   'an empty history': `
     *Past orders
     Nothing here yet`,
@@ -126,6 +134,13 @@ describe('parseScreenshot on screens without orders', () => {
 
       *Road Trip Diner
       Dec 9 · $9.25`;
+    assert.equal(parseScreenText(screen).orders.length, 1);
+  });
+
+  test('reads a scrolled list whose only order term is a fee', () => {
+    const screen = `
+      *Blue Door            $21.50
+      Dec 9                 incl. $4.20 fees`;
     assert.equal(parseScreenText(screen).orders.length, 1);
   });
 });

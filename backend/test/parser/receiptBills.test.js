@@ -67,7 +67,7 @@ describe('parseScreenshot on the bill of a receipt', () => {
     );
   });
 
-  test('reads an unlabelled total that equals the sum', () => {
+  test('reads an unlabeled total that equals the sum', () => {
     const screen = `
       *Blue Door
       Dec 9, 2026
@@ -191,5 +191,16 @@ describe('parseScreenshot on the bill of a receipt', () => {
       Delivery              $2.00
       Total                 $22.00`;
     assert.deepEqual(readFields(screen, ['food_amount']), [[2000]]);
+  });
+
+  test('counts a fee group and its indented lines once', () => {
+    const screen = `
+      *Blue Door
+      Subtotal              $20.00
+      Fees                  $3.00
+        Service fee         $1.00
+        Delivery fee        $2.00
+      Total                 $23.00`;
+    assert.deepEqual(readFields(screen, ['fees']), [[300]]);
   });
 });

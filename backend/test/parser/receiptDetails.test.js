@@ -154,4 +154,20 @@ describe('parseScreenshot on the details of a receipt', () => {
       Total                 $20.00`;
     assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door!']]);
   });
+
+  test('reads a name beside a one-word label', () => {
+    const screen = `
+      *Nosh Runner
+      Merchant              Blue Door
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('does not join a name with the value of the next label', () => {
+    const screen = `
+      Restaurant    Blue Door Kitchen
+      Order no.                 77120
+      Total                    $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door Kitchen']]);
+  });
 });

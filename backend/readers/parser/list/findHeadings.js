@@ -1,7 +1,7 @@
-/** A heading gives its day, its month or its status to every order below it. */
+/** A heading gives its day, its year or its status to every order below it. */
 import { getGap, getProminence, isAligned, isSameStyle } from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
-import { hasClearDay, hasDay, hasPrice } from '../text/phraseQueries.js';
+import { hasClearDay, hasDay, hasPrice, isYear } from '../text/phraseQueries.js';
 import { hasName } from './markNames.js';
 
 // A heading is about as far from the order above as from the one below; an order's last line is much nearer.
@@ -51,6 +51,10 @@ function isMonthHeading({ phrases }) {
   );
 }
 
+function isYearHeading({ phrases }) {
+  return phrases.every((phrase) => isYear(phrase) && !hasPrice(phrase));
+}
+
 /**
  * A status is a heading, not one order's badge, when it is heavier than the names. In the names' own style
  * it is one only beside a "Completed" heading, since a list may badge only its cancelled orders.
@@ -71,7 +75,7 @@ export function findHeadings(lines) {
   const sectionStarts = findSectionStarts(lines);
   return {
     days: findDayHeadings(lines, sectionStarts),
-    months: lines.filter(isMonthHeading),
+    years: lines.filter((line) => isMonthHeading(line) || isYearHeading(line)),
     statuses: findStatusHeadings(lines, sectionStarts),
   };
 }

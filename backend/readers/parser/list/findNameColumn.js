@@ -10,7 +10,7 @@ import {
   isSameStyle,
 } from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
-import { hasClearDay, hasPrice, isInteger, isPossibleName } from '../text/phraseQueries.js';
+import { hasClearDay, hasPrice, isInteger, isPossibleName, isYear } from '../text/phraseQueries.js';
 import { isOnlyTerm } from '../vocabulary/index.js';
 
 // Relative to the screen's median. Beyond it, heavier text is a title and no likelier to be a name.
@@ -73,10 +73,10 @@ export function findNameColumn(lines, imageWidth) {
   const candidates = phrases.filter((phrase) => isPossibleName(phrase) && !hasClearDay(phrase));
   if (candidates.length === 0) return [];
   const orderCount = estimateOrderCount(phrases);
-  const labelledNames = candidates.filter(
+  const labeledNames = candidates.filter(
     ({ text }) => text.includes(':') && isOnlyTerm(text.split(':')[0], 'restaurantLabel'),
   );
-  if (labelledNames.length > orderCount / 2) return labelledNames;
+  if (labeledNames.length > orderCount / 2) return labeledNames;
 
   const rowStarts = findRowStarts(lines, orderCount);
   const maxProminence = MAX_RELATIVE_PROMINENCE * calculateMedian(phrases.map(getProminence));
@@ -94,6 +94,7 @@ export function findNameColumn(lines, imageWidth) {
   // Regrouping around the typical member recovers names that an atypical sample left out, and "1947".
   const strokeWidth = calculateMedian(members.map((member) => member.strokeWidth));
   const typicalMember = members.find((member) => member.strokeWidth === strokeWidth);
-  const typicalColumn = buildColumn(typicalMember, [...candidates, ...phrases.filter(isInteger)], alignment);
+  const numericNames = phrases.filter((phrase) => isInteger(phrase) && !isYear(phrase));
+  const typicalColumn = buildColumn(typicalMember, [...candidates, ...numericNames], alignment);
   return phrases.filter((phrase) => members.includes(phrase) || typicalColumn.members.includes(phrase));
 }

@@ -3,15 +3,17 @@ import { listPhrases } from '../text/buildLines.js';
 import { isPricedInWholeUnits } from '../text/findPrices.js';
 import { findReadingWarnings } from '../text/findReadingWarnings.js';
 import { hasClearDay } from '../text/phraseQueries.js';
+import { RANKS } from './findTotalCandidates.js';
 
 const EDGE_INDEXES = [0, -1];
-const FIELD_NAMES = ['name', 'date', 'time', 'total'];
+const FIELD_NAMES = ['name', 'date', 'time', 'total', 'labeledTotal'];
 
 const FEATURE_TESTS = {
   name: ({ namePhrase }) => namePhrase,
   date: ({ datePhrase }) => datePhrase,
   time: ({ timePhrase }) => timePhrase,
   total: ({ total }) => total,
+  labeledTotal: ({ total }) => total?.rank === RANKS.labeled,
   status: ({ statusPhrase }) => statusPhrase,
   marker: ({ total }) => total?.price.hasMarker,
   decimals: ({ total }) => /[.,]\d\d(?!\d)/.test(total?.price.text),

@@ -1,8 +1,15 @@
 import { classifyLabel } from '../text/classifyLabel.js';
 import { isSentence } from '../text/phraseQueries.js';
+import { isOnlyTerm } from '../vocabulary/index.js';
 
 /** How likely an amount in a list is to be the order's total, by the text beside it. */
-export const RANKS = { refund: 1, besideItem: 2, plain: 3, labelled: 4 };
+export const RANKS = { refund: 1, besideItem: 2, plain: 3, labeled: 4 };
+
+/** After other fields, "Delivery" is the order's type and labels no amount. */
+function findPreviousLabel(phrases, index) {
+  const previousPhrase = phrases[index - 1];
+  return index > 1 && isOnlyTerm(previousPhrase.label, 'feeSubject') ? undefined : previousPhrase;
+}
 
 /** Returns a value of RANKS, or null for an amount that is never the total. */
 function rankAmount(phrase, previousPhrase) {
@@ -12,7 +19,7 @@ function rankAmount(phrase, previousPhrase) {
   if (!labelPhrase || labelPhrase.isNamePart) return RANKS.plain;
 
   const kind = classifyLabel(labelPhrase);
-  if (kind === 'total') return RANKS.labelled;
+  if (kind === 'total') return RANKS.labeled;
   if (kind === 'refund') return hasOwnLabel ? RANKS.refund : RANKS.plain;
   // A phrase before a bullet is another field, not a label: "Delivery · $23.10".
   if (kind === 'paymentMethod' || (!hasOwnLabel && labelPhrase.left === phrase.left)) return RANKS.plain;
@@ -25,7 +32,7 @@ function rankAmount(phrase, previousPhrase) {
 export function findTotalCandidates({ phrases }) {
   return phrases.flatMap((phrase, index) =>
     phrase.prices
-      .map((price) => ({ price, phrase, rank: rankAmount(phrase, phrases[index - 1]) }))
+      .map((price) => ({ price, phrase, rank: rankAmount(phrase, findPreviousLabel(phrases, index)) }))
       .filter(({ rank }) => rank !== null),
   );
 }

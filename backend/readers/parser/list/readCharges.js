@@ -5,13 +5,13 @@ import { classifyLabel } from '../text/classifyLabel.js';
 import { RANKS } from './findTotalCandidates.js';
 
 /** Tests for "Tip $2.00". With the amount first, as in "$0 delivery fee", the phrase is an offer. */
-function isLabelledAmount({ text, prices, freeWordCount }) {
+function isLabeledAmount({ text, prices, freeWordCount }) {
   return freeWordCount === 0 && prices.length === 1 && text.endsWith(prices[0].text);
 }
 
-function sumLabelledAmounts(lines, kind) {
+function sumLabeledAmounts(lines, kind) {
   const phrases = listPhrases(lines).filter(
-    (phrase) => isLabelledAmount(phrase) && classifyLabel(phrase) === kind,
+    (phrase) => isLabeledAmount(phrase) && classifyLabel(phrase) === kind,
   );
   return phrases.length > 0 ? sumAmounts(phrases.map(({ prices }) => prices[0].amount)) : null;
 }
@@ -22,7 +22,7 @@ function sumLabelledAmounts(lines, kind) {
  * @param {import('./readRow.js').Row} row
  */
 export function readCharges({ lines, total }) {
-  const bill = total?.rank === RANKS.labelled ? readBill(lines) : null;
+  const bill = total?.rank === RANKS.labeled ? readBill(lines) : null;
   if (bill?.warnings.length === 0) return { foodAmount: bill.foodAmount, fees: bill.fees, tips: bill.tips };
-  return { foodAmount: null, fees: sumLabelledAmounts(lines, 'fee'), tips: sumLabelledAmounts(lines, 'tip') };
+  return { foodAmount: null, fees: sumLabeledAmounts(lines, 'fee'), tips: sumLabeledAmounts(lines, 'tip') };
 }

@@ -26,6 +26,11 @@ function findHeadingPhrases(headings, [firstLine]) {
   return headings.findLast(({ top }) => top < firstLine.top)?.phrases ?? [];
 }
 
+function findHeadingYear(headings, lines) {
+  const [phrase] = findHeadingPhrases(headings, lines);
+  return phrase && (phrase.printedDate?.year ?? Number(phrase.text));
+}
+
 /** Of two equally ranked amounts, the lower is the promotional price that was charged. */
 function selectTotal(candidates) {
   const bestRank = Math.max(...candidates.map(({ rank }) => rank));
@@ -51,7 +56,7 @@ export function readRow(lines, headings) {
     lines,
     namePhrase: phrases.find(({ name }) => name),
     datePhrase,
-    headingYear: findHeadingPhrases(headings.months, lines)[0]?.printedDate.year,
+    headingYear: findHeadingYear(headings.years, lines),
     timePhrase: findTimePhrase(datePhrase, phrases),
     statusPhrase:
       findBest(statusPhrases, ({ status }) => Number(status === 'cancelled')) ??

@@ -27,7 +27,7 @@ function listFields(line) {
     status: line.phrases.some(({ status, prices }) => status && prices.length === 0),
     itemCount: line.phrases.some(({ isItemCount }) => isItemCount),
     plainTotal: ranks.includes(RANKS.plain),
-    labelledTotal: ranks.includes(RANKS.labelled),
+    labeledTotal: ranks.includes(RANKS.labeled),
   };
   return Object.keys(fields).filter((field) => fields[field]);
 }
@@ -36,7 +36,7 @@ function listFields(line) {
 function listUniqueFields(lines) {
   const fieldsByLine = lines.map(listFields);
   const countField = (field) => fieldsByLine.filter((fields) => fields.includes(field)).length;
-  const totalCount = countField('labelledTotal') || countField('plainTotal');
+  const totalCount = countField('labeledTotal') || countField('plainTotal');
   const orderCount = Math.max(1, countField('name'), Math.min(totalCount, countField('day')));
   return fieldsByLine.map((fields) =>
     fields.filter((field) => countField(field) < orderCount * MAX_FIELDS_PER_ORDER),

@@ -12,7 +12,7 @@ import { listPhrases } from '../text/buildLines.js';
 import { classifyLabel } from '../text/classifyLabel.js';
 import { estimateColumnWidth, findNameParts, joinNameParts } from '../text/readName.js';
 import { hasClearDay, hasPrice, isPossibleName } from '../text/phraseQueries.js';
-import { findTerm, hasTerm } from '../vocabulary/index.js';
+import { findTerm, hasTerm, isOnlyTerm } from '../vocabulary/index.js';
 
 // In text heights, between a label and the name below it.
 const MAX_LABEL_GAP = 1.8;
@@ -23,7 +23,7 @@ const NON_NAME_KINDS = ['personLabel', 'greeting', 'receiptHeading', 'serviceNam
 // "How was it?", but not "Taco Time!"
 const MESSAGE_PATTERN = / \p{Ll}.*[?!]$/u;
 
-// Factors of an unlabelled candidate's prominence.
+// Factors of an unlabeled candidate's prominence.
 const CUISINE_FACTOR = 1.3;
 const ITEM_COUNT_FACTOR = 1.5;
 
@@ -54,7 +54,7 @@ function removePredicate(text) {
 }
 
 /** Reads "Restaurant: X" and "Your order from X", with X in the same phrase, beside it or below it. */
-function findLabelledName(phrase, phrases) {
+function findLabeledName(phrase, phrases) {
   const term = findTerm(phrase.text, 'restaurantLabel');
   if (!term || term.start > MAX_LABEL_OFFSET || hasPrice(phrase)) return undefined;
   const remainder = phrase.text.slice(term.end).trim();
@@ -65,7 +65,8 @@ function findLabelledName(phrase, phrases) {
     const text = removePredicate(remainder);
     return isCertainLabel && !hasTerm(text, 'greeting') ? { ...phrase, text } : undefined;
   }
-  const value = isCertainLabel || phrase.freeWordCount === 0 ? findValueOfLabel(phrase, phrases) : undefined;
+  const isLabel = isCertainLabel || term.start === 0 || phrase.freeWordCount === 0;
+  const value = isLabel ? findValueOfLabel(phrase, phrases) : undefined;
   return value && isCandidate(value) ? value : undefined;
 }
 
@@ -113,21 +114,26 @@ function findProminentName(lines, phrases) {
   );
 }
 
-/** Returns the restaurant of a receipt: the labelled name, or else the most prominent free text. */
+/** A line with a price, or with a label and its value, continues no name. */
+function isFieldLine({ phrases }) {
+  return phrases.some(hasPrice) || (phrases.length > 1 && isOnlyTerm(phrases[0].label, 'interface'));
+}
+
+/** Returns the restaurant of a receipt: the labeled name, or else the most prominent free text. */
 export function findRestaurant(lines, imageWidth) {
   const phrases = listPhrases(lines);
-  const unpricedPhrases = listPhrases(lines.filter((line) => !line.phrases.some(hasPrice)));
+  const plainPhrases = listPhrases(lines.filter((line) => !isFieldLine(line)));
   const findParts = (phrase) =>
-    findNameParts(phrase, unpricedPhrases, estimateColumnWidth([phrase], imageWidth));
+    findNameParts(phrase, plainPhrases, estimateColumnWidth([phrase], imageWidth));
   const names = phrases.filter(isCandidate).map(findParts);
   const findWholeName = (phrase) => names.find((parts) => parts.includes(phrase));
 
   // A wrapped name may end in a line that reads "Restaurant".
   const continuations = new Set(names.flatMap((parts) => parts.slice(1)));
-  const labelledName = phrases
+  const labeledName = phrases
     .filter((phrase) => !continuations.has(phrase) || phrase.text.includes(' '))
-    .map((phrase) => findLabelledName(phrase, phrases))
+    .map((phrase) => findLabeledName(phrase, phrases))
     .find(Boolean);
-  const parts = labelledName ? findParts(labelledName) : findWholeName(findProminentName(lines, phrases));
+  const parts = labeledName ? findParts(labeledName) : findWholeName(findProminentName(lines, phrases));
   return parts ? joinNameParts(parts) : null;
 }

@@ -71,16 +71,16 @@ function findTotalWarnings(entries, selection, foodAmount) {
   return [...warnings, ...findReadingWarnings([total.valuePhrase])];
 }
 
-/** Prefers a total that matches the sum, and among those a labelled one. */
+/** Prefers a total that matches the sum, and among those a labeled one. */
 function selectTotal(totals, foodAmount) {
-  const isLabelled = ({ total }) => total.kind === 'total';
+  const isLabeled = ({ total }) => total.kind === 'total';
   const matchingTotals = totals.filter(
     (candidate) => foodAmount !== null && matchesSum(candidate, foodAmount),
   );
   return (
-    matchingTotals.findLast(isLabelled) ??
+    matchingTotals.findLast(isLabeled) ??
     matchingTotals[0] ??
-    totals.findLast(isLabelled) ??
+    totals.findLast(isLabeled) ??
     totals.find(({ total }) => total.kind === 'paymentMethod' || total.amount >= foodAmount)
   );
 }

@@ -1,4 +1,5 @@
-import { findBest, getHeight, getMiddle } from '../geometry.js';
+import { sumAmounts } from '@doughkeep/core/money';
+import { findBest, getHeight, getMiddle, isAligned } from '../geometry.js';
 import { classifyLabel } from '../text/classifyLabel.js';
 import { hasPrice } from '../text/phraseQueries.js';
 import { findTerm, hasTerm, isOnlyTerm } from '../vocabulary/index.js';
@@ -62,9 +63,21 @@ function readEntry(line, neighborLines) {
   return { kind, labelPhrase, valuePhrase, prices, amount };
 }
 
-/** @returns {Entry[]} One entry for each line that has an amount. */
+/** Tests for a line such as "Fees" whose amount is the sum of the indented lines below it. */
+function isFeeGroup({ kind, labelPhrase, amount }, index, entries) {
+  if (kind !== 'fee') return false;
+  const isIndented = (entry) =>
+    entry?.labelPhrase?.left > labelPhrase.left && !isAligned(entry.labelPhrase, labelPhrase, ['left']);
+  let endIndex = index + 1;
+  while (isIndented(entries[endIndex])) endIndex += 1;
+  const amounts = entries.slice(index + 1, endIndex).map((entry) => entry.amount);
+  return amounts.length > 1 && sumAmounts(amounts) === amount;
+}
+
+/** @returns {Entry[]} One entry for each line that has an amount of its own. */
 export function readEntries(lines) {
-  return lines.flatMap((line, index) =>
+  const entries = lines.flatMap((line, index) =>
     hasValue(line) ? [readEntry(line, [lines[index - 1], lines[index + 1]])] : [],
   );
+  return entries.filter((entry, index) => !isFeeGroup(entry, index, entries));
 }

@@ -1,5 +1,3 @@
-import { isOnlyTerm } from '../vocabulary/index.js';
-
 const CHARGE_KINDS = ['fee', 'tax', 'tip'];
 const SUMMED_KINDS = [...CHARGE_KINDS, 'discount', 'otherCharge', null];
 
@@ -18,9 +16,11 @@ function findChargeStart(entries) {
   return { subtotal, startIndex: leadingEntries.findLastIndex(({ kind }) => kind !== 'discount') + 1 };
 }
 
-function isItem({ kind, labelPhrase }) {
-  if (!labelPhrase || (kind !== null && kind !== 'tip')) return false;
-  return labelPhrase.freeWordCount > 0 || isOnlyTerm(labelPhrase.label, 'food');
+/** Includes "Food", but not a header such as "2 items · $24.00" or a total beside a status. */
+function isItem({ kind, labelPhrase, valuePhrase }) {
+  if (!labelPhrase) return false;
+  if (labelPhrase.freeWordCount > 0) return kind === null || kind === 'tip';
+  return kind === null && !labelPhrase.status && labelPhrase.left !== valuePhrase.left;
 }
 
 /** Below the charges, the total may be a payment, or have an unknown label or none. */

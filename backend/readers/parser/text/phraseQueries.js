@@ -20,6 +20,10 @@ export function isInteger({ text }) {
   return /^\d+$/.test(text);
 }
 
+export function isYear({ text }) {
+  return /^20[1-4]\d$/.test(text);
+}
+
 export function hasPrice(phrase) {
   return phrase.prices.length > 0;
 }

@@ -21,7 +21,7 @@ import { findPrice, findPrices, isPricedInWholeUnits } from './findPrices.js';
 const BULLET_PATTERN = /[·•・|丨]/;
 const TRAILING_INTEGER_PATTERN = /^(?<prefix>\D*?)(?<integer>\d{2,4})$/;
 const REFERENCE_PATTERN = /# ?[\w-]+/g;
-const LABELLED_REFERENCE_PATTERN = /\S+ ?#/;
+const LABELED_REFERENCE_PATTERN = /\S+ ?#/;
 
 /** In order of precedence, since "Not delivered" holds a term of each. */
 const STATUSES = ['cancelled', 'completed'];
@@ -115,7 +115,7 @@ function splitTrailingField(phrase, currency) {
   const fieldIndexes = [
     printedDate?.day && text.indexOf(printedDate.text),
     status && findTerm(text, status)?.start,
-    text.search(LABELLED_REFERENCE_PATTERN),
+    text.search(LABELED_REFERENCE_PATTERN),
   ];
   const index = Math.min(...fieldIndexes.filter((fieldIndex) => fieldIndex > 0));
   if (!/^[\p{Lu}\d#]/u.test(text.slice(index))) return [phrase];
@@ -125,10 +125,17 @@ function splitTrailingField(phrase, currency) {
     : [phrase];
 }
 
+/** A dash separates fields after a date. Elsewhere it may join a name and its branch. */
+function splitLeadingDate(text) {
+  const [field, ...otherParts] = text.split(' - ');
+  return otherParts.length > 0 && findDate(field)?.day ? [field, otherParts.join(' - ')] : [text];
+}
+
 /** @returns {Phrase[]} From left to right. */
 export function readPhrases(textBox, currency) {
   return textBox.text
     .split(BULLET_PATTERN)
+    .flatMap(splitLeadingDate)
     .map((text) => text.trim())
     .filter((text) => text !== '')
     .flatMap((text) => splitTrailingField(readPhrase(text, currency), currency))

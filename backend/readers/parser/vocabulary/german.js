@@ -9,7 +9,6 @@ export const GERMAN = {
   vehicle: 'fahrt',
   ride: 'fahrt nach, fahrt zum, fahrt zur, erneut buchen',
 
-  food: 'essen, speisen',
   subtotal: 'zwischensumme, warenwert, bestellwert',
   total: 'gesamt, gesamtbetrag, gesamtsumme, gesamtpreis, summe, endbetrag, betrag, bezahlt, insgesamt',
   fee: `gebühr, gebühren, lieferkosten, liefergebühr, servicegebühr, servicepauschale, mindermengenzuschlag,

@@ -8,7 +8,6 @@ export const INDONESIAN = {
   vehicle: 'mobil, motor',
   ride: 'perjalanan ke, isi saldo',
 
-  food: 'makanan',
   subtotal: 'total harga, harga',
   total: 'total pembayaran, total bayar, dibayar, jumlah',
   fee: 'biaya, ongkir, ongkos',
