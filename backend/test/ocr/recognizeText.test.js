@@ -78,6 +78,12 @@ test('recognizeText restores umlauts', async () => {
   assert.deepEqual(await readTexts(await renderTextImage(lines)), lines);
 });
 
+test('recognizeText reads no question mark for an umlaut at the end of a word', async () => {
+  const lines = ['Malmö Kebab', 'Levant Töölö'];
+
+  assert.deepEqual(await readTexts(await renderTextImage(lines)), lines);
+});
+
 test('recognizeText adds no umlaut to a vowel under overhanging letters', async () => {
   const image = await renderTextImage(['<span letter_spacing="-1000">SUBWAY</span>']);
 

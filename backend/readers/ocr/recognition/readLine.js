@@ -19,6 +19,7 @@ const WIDE_SCALE = 1.6;
 
 const MIN_LETTER_CONFIDENCE = 0.65;
 const MIN_DIGIT_CONFIDENCE = 0.8;
+const MIN_QUESTION_MARK_CONFIDENCE = 0.9;
 const MIN_NARROW_HEIGHT_PIXELS = 15;
 
 // A single decimal suggests that two touching digits were read as one.
@@ -32,7 +33,13 @@ function calculateNarrowScale({ ink, glyphs }) {
   return Math.min(MAX_NARROW_SCALE, Math.max(MIN_NARROW_SCALE, scale));
 }
 
+/** The model reads some accented letters as "?", with less confidence than a real question mark. */
+function isUnknownLetter({ text, confidence }) {
+  return text === '?' && confidence < MIN_QUESTION_MARK_CONFIDENCE;
+}
+
 function isNarrowReadingReliable(characters, { glyphs }) {
+  if (characters.some(isUnknownLetter)) return false;
   const letters = characters.filter(({ text }) => /\p{L}/u.test(text));
   if (letters.some(({ confidence }) => confidence < MIN_LETTER_CONFIDENCE)) return false;
   const digits = characters.filter(isDigit);
@@ -76,6 +83,6 @@ export async function readLine(line, resources) {
     if (isNarrowReadingReliable(characters, line)) return characters;
   }
   const characters = await readAtScale(line, NORMAL_SCALE, resources);
-  const hasDoubtfulDigit = characters.filter(isDigit).some(isDoubtful);
-  return hasDoubtfulDigit ? readAtScale(line, WIDE_SCALE, resources) : characters;
+  const isInDoubt = characters.filter(isDigit).some(isDoubtful) || characters.some(isUnknownLetter);
+  return isInDoubt ? readAtScale(line, WIDE_SCALE, resources) : characters;
 }
