@@ -20,6 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'flows' },
+    { name: 'benchmark', testDir: '../benchmarks/screens' },
     { name: 'screenshots', testDir: 'screenshots', use: { contextOptions: { reducedMotion: 'reduce' } } },
   ],
   webServer: {
