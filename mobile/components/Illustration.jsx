@@ -15,7 +15,7 @@ export const Illustration = memo(function Illustration({ source, size, style }) 
 });
 
 /** An illustration centered on a disc of diameter `size`. */
-export function IllustrationDisc({ source, size = 44, background = 'background', style }) {
+export function IllustrationDisc({ source, size = 44, background = 'disc', style }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: colors[background] }, style]}>

@@ -10,7 +10,7 @@ import { RowText } from './RowText';
  * `trailing` element, which is a chevron by default on a pressable row. Children follow underneath.
  */
 export function RowCard({ illustration, leading, title, subtitle, trailing, children, ...cardProps }) {
-  const discBackground = cardProps.background ? 'background' : 'surface';
+  const discBackground = cardProps.background ? 'disc' : 'surface';
   return (
     <Card style={styles.card} {...cardProps}>
       <Row>

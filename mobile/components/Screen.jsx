@@ -35,6 +35,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInsideTabs ? 0 : insets.bottom;
+  const footerBorderColor = background === 'background' ? colors.border : 'transparent';
   // With large text, a fixed footer would leave the content too little room.
   const isFooterScrolling = useHasLargeText() && isScrollable;
 
@@ -60,7 +61,9 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && !isFooterScrolling && <View style={styles.footer}>{footer}</View>}
+        {footer && !isFooterScrolling && (
+          <View style={[styles.footer, { borderColor: footerBorderColor }]}>{footer}</View>
+        )}
         {overlay}
       </KeyboardAvoidingView>
     </View>
@@ -80,5 +83,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlayClearance: { paddingBottom: ADD_BUTTON_SIZE + 2 * SPACING.page },
   scrollingFooter: { gap: 8, marginTop: 'auto' },
-  footer: { gap: 8, paddingHorizontal: SPACING.page, paddingVertical: SPACING.gap },
+  footer: {
+    gap: 8,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: SPACING.gap,
+  },
 });
