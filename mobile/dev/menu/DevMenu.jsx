@@ -41,11 +41,6 @@ function DevSheet({ services, store, onSelectScenario, onClose }) {
         value={!state.isOnline}
         onChange={(isOffline) => services.network.setOnline(!isOffline)}
       />
-      <ChipGroup
-        title="Replace the data with a scenario"
-        labels={Object.keys(SCENARIOS)}
-        onSelect={onSelectScenario}
-      />
       {listCommandGroups(services).map(({ title, commands }) => (
         <ChipGroup
           key={title}
@@ -54,6 +49,11 @@ function DevSheet({ services, store, onSelectScenario, onClose }) {
           onSelect={(label) => runCommand(label, commands[label])}
         />
       ))}
+      <ChipGroup
+        title="Replace the data with a scenario"
+        labels={Object.keys(SCENARIOS)}
+        onSelect={onSelectScenario}
+      />
       <Heading>Widgets</Heading>
       <WidgetPreview widget={services.widget} />
     </BottomSheet>
