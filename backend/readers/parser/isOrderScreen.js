@@ -6,8 +6,6 @@ import { countOtherWords, hasTerm, isOnlyTerm } from './vocabulary/index.js';
 
 // Headings, buttons and labels are short. A term inside a sentence says little about the screen.
 const MAX_OTHER_WORD_COUNT = 2;
-// Without any word about orders, this share of the names must be those of restaurants.
-const MIN_CUISINE_SHARE = 0.4;
 
 function countLabels(phrases, kind) {
   return phrases.filter(
@@ -33,27 +31,28 @@ function isUnrelated(phrases, minLabelCount = 1) {
   );
 }
 
+/** A checkout may print "Delivered by Grubhub" and "Email me a receipt". */
+function hasPastOrderSign(phrases) {
+  const labels = phrases.filter(
+    ({ label, freeWordCount }) => freeWordCount === 0 && !hasTerm(label, 'personLabel'),
+  );
+  return labels.some(isStatus) || countLabels(labels, 'pastOrder') > 0;
+}
+
 /** Any screen may float a "View cart" button, so checkout terms count only without a sign of a past order. */
 function isCheckout(phrases) {
   const hasCheckoutTerm =
     countLabels(phrases, 'checkoutScreen') > 0 ||
     phrases.some(({ label }) => isOnlyTerm(label, 'checkoutButton'));
-  return hasCheckoutTerm && !phrases.some(isStatus) && countLabels(phrases, 'pastOrder') === 0;
+  return hasCheckoutTerm && !hasPastOrderSign(phrases);
 }
 
 function hasHistoryHeading(phrases) {
   return phrases.slice(0, phrases.findIndex(hasPrice)).some(({ text }) => isOnlyTerm(text, 'historyHeading'));
 }
 
-function isCharge(phrase) {
-  return (
-    hasPrice(phrase) &&
-    phrase.freeWordCount === 0 &&
-    ['fee', 'tip'].some((kind) => hasTerm(phrase.label, kind))
-  );
-}
-
-function isAboutFood(phrases, drafts) {
+/** The user picked the image as a history, so repeated rows need no order term. A statement has debits. */
+function canBeHistory(phrases, drafts) {
   const orderTerms = phrases.filter(isOrderTerm);
   // A chat message is "Delivered" too, but its amounts stand among free words.
   if (!phrases.some((phrase) => hasPrice(phrase) && phrase.freeWordCount <= 1))
@@ -61,12 +60,10 @@ function isAboutFood(phrases, drafts) {
   if (orderTerms.length > 0) return true;
 
   const hasDebits = phrases.some(({ prices }) => prices.some(({ amount }) => amount < 0));
-  const cuisineCount = drafts.filter(({ restaurant, itemNames }) =>
-    inferCuisine(restaurant, itemNames),
-  ).length;
+  const hasCuisine = drafts.some(({ restaurant, itemNames }) => inferCuisine(restaurant, itemNames));
   return (
     !hasDebits &&
-    (phrases.some(isStatus) || phrases.some(isCharge) || cuisineCount >= drafts.length * MIN_CUISINE_SHARE)
+    (drafts.length > 1 || hasCuisine || phrases.some(isStatus) || countLabels(phrases, 'fee') > 0)
   );
 }
 
@@ -80,11 +77,14 @@ export function isOrderList(lines, drafts) {
   const phrases = listPhrases(lines);
   const datedTotalCount = drafts.filter(({ printedDate, total }) => printedDate && total !== null).length;
   if (datedTotalCount <= 1 && isCheckout(phrases)) return false;
-  // Under "Past orders", one unrelated term is a tab or part of a name: "Dine in", "Road Trip Diner".
-  if (hasHistoryHeading(phrases)) return !isUnrelated(phrases, 2);
-  if (isUnrelated(phrases)) return false;
+  // A term in a name, as in "Road Trip Diner", counts only when most names have one.
+  const names = new Set(drafts.map(({ restaurant }) => restaurant));
+  const otherPhrases = phrases.filter(({ text }) => !names.has(text));
+  // Under "Past orders", one unrelated term is a tab such as "Dine in".
+  if (hasHistoryHeading(phrases)) return !isUnrelated(otherPhrases, 2);
+  if (isUnrelated(otherPhrases) || isUnrelated(phrases, Math.floor(drafts.length / 2) + 1)) return false;
 
   // A menu has names and prices too, but neither dates nor statuses.
   const pastOrderCount = Math.max(datedTotalCount, phrases.filter(isStatus).length);
-  return pastOrderCount >= drafts.length / 2 && isAboutFood(phrases, drafts);
+  return pastOrderCount >= drafts.length / 2 && canBeHistory(phrases, drafts);
 }

@@ -5,14 +5,14 @@ import { parseList } from './list/parseList.js';
 import { isReceipt } from './receipt/isReceipt.js';
 import { parseReceipt } from './receipt/parseReceipt.js';
 import { buildLines, listPhrases } from './text/buildLines.js';
-import { removeDecoration } from './text/removeDecoration.js';
+import { findViewport, removeDecoration } from './text/removeDecoration.js';
 
 // This bounds the work for one image. A capture of 200 orders has about half as many.
 const MAX_PHRASE_COUNT = 2500;
 
-function readDrafts(lines, imageWidth) {
-  if (isReceipt(lines)) return isOrderReceipt(lines) ? [parseReceipt(lines, imageWidth)] : [];
-  const drafts = parseList(lines, imageWidth);
+function readDrafts(lines, viewport) {
+  if (isReceipt(lines)) return isOrderReceipt(lines) ? [parseReceipt(lines, viewport.width)] : [];
+  const drafts = parseList(lines, viewport);
   return isOrderList(lines, drafts) ? drafts : [];
 }
 
@@ -27,6 +27,7 @@ export function parseScreenshot({ width, height, textBoxes }, context) {
   const phraseCount = listPhrases(lines).length;
   if (phraseCount === 0 || phraseCount > MAX_PHRASE_COUNT) return { orders: [], failureCode: 'unreadable' };
 
-  const drafts = readDrafts(removeDecoration(lines, { width, height }), width);
+  const imageSize = { width, height };
+  const drafts = readDrafts(removeDecoration(lines, imageSize), findViewport(lines, imageSize));
   return { orders: buildOrders(drafts, context), failureCode: drafts.length === 0 ? 'not_orders' : null };
 }

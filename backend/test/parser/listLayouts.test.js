@@ -204,10 +204,11 @@ describe('parseScreenshot on list layouts', () => {
     assert.deepEqual(readFields(screen, ['status']), [['completed']]);
   });
 
-  test('omits rides', () => {
+  test('omits a row with a ride button', () => {
     const screen = `
       *Ride to Airport      $31.00
       Dec 9, 10:15
+      Rebook
 
       *Taco Loco            $9.25
       Dec 8, 19:30`;
@@ -260,6 +261,9 @@ describe('parseScreenshot on list layouts', () => {
     '$5 Pizza',
     'Joy Ride Tacos',
     '1947',
+    'The Food Store',
+    'Home',
+    'A2B',
   ]) {
     test(`reads "${name}" as a name, not as another field`, () => {
       const screen = `
@@ -292,5 +296,48 @@ describe('parseScreenshot on list layouts', () => {
       *BLU   Blue Door
              Dec 9 · $21.50 · Delivered`;
     assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('reads a status above the date that starts its row', () => {
+    const screen = `
+      Dec 9
+      *Blue Door
+      $21.50
+
+      Canceled
+      Dec 2
+      *Saffron
+      $18.00
+
+      Dec 1
+      *Alder
+      $9.25`;
+    assert.deepEqual(readFields(screen, ['date', 'status']), [
+      ['2026-12-09', 'completed'],
+      ['2026-12-02', 'cancelled'],
+      ['2026-12-01', 'completed'],
+    ]);
+  });
+
+  test('separates a name from a date cell in the same text box', () => {
+    const screen = `
+      *Orders
+      12/9/2026  Blue Door     $21.50
+      12/2/2026  Saffron       $18.00
+      11/28/2026 Willow        $9.25`;
+    assert.deepEqual(readFields(screen, ['restaurant', 'date']), [
+      ['Blue Door', '2026-12-09'],
+      ['Saffron', '2026-12-02'],
+      ['Willow', '2026-11-28'],
+    ]);
+  });
+
+  test('keeps a row whose yearless date runs into its name', () => {
+    const screen = `
+      *Orders
+      Dec 9  Blue Door     $21.50
+      Dec 2  Saffron       $18.00
+      Nov 28 Willow        $9.25`;
+    assert.deepEqual(readFields(screen, ['total']), [[2150], [1800], [925]]);
   });
 });

@@ -227,4 +227,45 @@ describe('parseScreenshot warnings on lists', () => {
       Dec 1 · $9.25`;
     assert.deepEqual(readFields(screen, ['date']).at(-1), ['2026-12-01']);
   });
+
+  test('flags a row whose name has a ride term', () => {
+    const screen = `
+      *Top Up Boba          $8.00
+      Dec 9
+
+      *Taco Loco            $9.25
+      Dec 8`;
+    assert.deepEqual(readFields(screen, ['restaurant', 'warnings']), [
+      ['Top Up Boba', ['possibly_not_food']],
+      ['Taco Loco', []],
+    ]);
+  });
+
+  test('flags a last row with no room for a status line when no row has a status', () => {
+    const screen = `${'\n'.repeat(39)}
+      *Blue Door
+      Dec 9 · $21.50
+
+      *Saffron
+      Dec 2 · $18.00`;
+    assert.deepEqual(readFields(screen, ['warnings']), [[[]], [['cut_off']]]);
+  });
+
+  test('flags only the rows at an unclear boundary', () => {
+    const screen = `
+      1 item
+
+      *Blue Door
+      Dec 9 · $21.50
+      2 items
+      *Saffron
+      Dec 2 · $18.00
+
+      *Alder
+      Dec 1 · $9.25
+
+      *Quill
+      Nov 28 · $8.00`;
+    assert.deepEqual(readFields(screen, ['warnings']).slice(2), [[[]], [[]]]);
+  });
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { parseScreenText } from './parseScreenText.js';
+import { parseScreenText, readFields } from './parseScreenText.js';
 
 const SCREENS_WITHOUT_ORDERS = {
   'a cart': `
@@ -20,6 +20,18 @@ const SCREENS_WITHOUT_ORDERS = {
     Subtotal              $20.00
     Total                 $20.00
     *Next`,
+  'a checkout that says who delivers': `
+    *Taco Loco
+    Delivered by Grubhub
+    Subtotal              $20.00
+    Total                 $20.00
+    *Place order`,
+  'a checkout that offers a receipt': `
+    *Taco Loco
+    Subtotal              $20.00
+    Total                 $20.00
+    Email me a receipt
+    *Place order`,
   'a menu with opening hours': `
     *Taco Loco
     Delivery · Today 10:00
@@ -142,5 +154,28 @@ describe('parseScreenshot on screens without orders', () => {
       *Blue Door            $21.50
       Dec 9                 incl. $4.20 fees`;
     assert.equal(parseScreenText(screen).orders.length, 1);
+  });
+
+  test('reads a scrolled list without an order term or a food word', () => {
+    const screen = `
+      *Blue Door            $21.50
+      Dec 9
+
+      *Alder                $9.25
+      Dec 2`;
+    assert.deepEqual(readFields(screen, ['restaurant', 'warnings']), [
+      ['Blue Door', []],
+      ['Alder', []],
+    ]);
+  });
+
+  test('reads a scrolled list with an unrelated term in a name', () => {
+    const screen = `
+      *Flight Club          $21.50
+      Dec 9
+
+      *Alder                $9.25
+      Dec 2`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Flight Club'], ['Alder']]);
   });
 });

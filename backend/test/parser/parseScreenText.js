@@ -6,7 +6,7 @@ export const US_CONTEXT = { currency: 'USD', locale: 'en-US', referenceDate: '20
 const CHARACTER_WIDTH = 20;
 const TEXT_HEIGHT = 32;
 const LINE_HEIGHT = 52;
-const TEXT_BOX_PATTERN = /(?<flags>[*~?]*)(?<text>\S+(?: \S+)*)/g;
+const TEXT_BOX_PATTERN = /(?<flags>[*~?^]*)(?<text>\S+(?: \S+)*)/g;
 
 function createTextBox({ index, groups: { flags, text } }, lineIndex) {
   return {
@@ -16,7 +16,7 @@ function createTextBox({ index, groups: { flags, text } }, lineIndex) {
     top: lineIndex * LINE_HEIGHT,
     bottom: lineIndex * LINE_HEIGHT + TEXT_HEIGHT,
     strokeWidth: flags.includes('*') ? 4.6 : 3,
-    contrast: 0.9,
+    contrast: flags.includes('^') ? 0.45 : 0.9,
     confidence: flags.includes('?') ? 0.5 : 0.99,
     isCutOff: flags.includes('~'),
   };
@@ -24,15 +24,15 @@ function createTextBox({ index, groups: { flags, text } }, lineIndex) {
 
 /**
  * Parses a screen that is drawn as text. Two or more spaces separate text boxes. A box that starts with `*`
- * is bold, one with `~` is cut off, and one with `?` has low confidence.
+ * is bold, one with `^` is colored, one with `~` is cut off, and one with `?` has low confidence.
  */
-export function parseScreenText(screenText, context) {
+export function parseScreenText(screenText, context, imageSize = { width: 1080, height: 2340 }) {
   const textBoxes = screenText
     .split('\n')
     .flatMap((line, lineIndex) =>
       [...line.matchAll(TEXT_BOX_PATTERN)].map((match) => createTextBox(match, lineIndex)),
     );
-  return parseScreenshot({ width: 1080, height: 2340, textBoxes }, { ...US_CONTEXT, ...context });
+  return parseScreenshot({ ...imageSize, textBoxes }, { ...US_CONTEXT, ...context });
 }
 
 /** Returns, for each order on the screen, the values of `fieldNames`. */

@@ -203,4 +203,30 @@ describe('parseScreenshot on the bill of a receipt', () => {
       Total                 $23.00`;
     assert.deepEqual(readFields(screen, ['fees']), [[300]]);
   });
+
+  test('adds up the subtotals of a group order', () => {
+    const screen = `
+      *Blue Door
+      Dec 9, 2026
+      Pad Thai              $12.00
+      Subtotal              $12.00
+      Green Curry           $8.00
+      Subtotal              $8.00
+      Service fee           $2.00
+      Total                 $22.00`;
+    assert.deepEqual(readFields(screen, ['food_amount', 'warnings']), [[2000, []]]);
+  });
+
+  test('does not count the sum beside a person as an item', () => {
+    const screen = `
+      *Blue Door
+      Dec 9, 2026
+      *Mikko                $12.00
+      Pad Thai              $12.00
+      *Sara                 $8.00
+      Green Curry           $8.00
+      Service fee           $2.00
+      Total                 $22.00`;
+    assert.deepEqual(readFields(screen, ['food_amount', 'warnings']), [[2000, []]]);
+  });
 });

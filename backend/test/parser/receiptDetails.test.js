@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { readFields } from './parseScreenText.js';
+import { parseScreenText, readFields } from './parseScreenText.js';
 
 describe('parseScreenshot on the details of a receipt', () => {
   test('skips the service, a greeting and the courier for the name', () => {
@@ -169,5 +169,73 @@ describe('parseScreenshot on the details of a receipt', () => {
       Order no.                 77120
       Total                    $20.00`;
     assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door Kitchen']]);
+  });
+
+  test('ends a labeled name before the next label', () => {
+    const screen = `
+      Restaurant Name: Blue Door
+      Restaurant Address: 12 Main Road
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('does not take a payment method for the name', () => {
+    const screen = `
+      Paid with Visa Ending in
+
+      Blue Door
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('does not take a column heading for the name', () => {
+    const screen = `
+      Blue Door
+
+      *Description:
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('reads a name without a free word', () => {
+    const screen = `
+      *The Food Store
+      Lamb Korma            $20.00
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['The Food Store']]);
+  });
+
+  test('reads the name below a label that stands beside the bill', () => {
+    const screen = `
+      Booking code          Subtotal        $20.00
+      Pickup location:      Platform fee    $1.00
+      Blue Door             Total           $21.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('prefers a colored name to an address label of the same weight', () => {
+    const screen = `
+      *^Blue Door
+
+      *Work
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Blue Door']]);
+  });
+
+  test('does not take a time near the top of a landscape image for the status bar', () => {
+    const screen = `
+      *Blue Door            Dec 9, 2026
+                            7:12 PM
+      Subtotal              $20.00
+      Total                 $20.00`;
+    assert.equal(parseScreenText(screen, {}, { width: 1600, height: 900 }).orders[0].time, '19:12');
   });
 });

@@ -54,6 +54,7 @@ describe('repairText', () => {
     ['01/15/279:23 PM', '01/15/27 9:23 PM'],
     ['EI Sol GriIl®', 'El Sol Grill'],
     ['lndian CH0WDER', 'Indian CHOWDER'],
+    ['The lvy', 'The Ivy'],
   ];
   for (const [text, expected] of cases) {
     test(`repairs "${text}"`, () => {

@@ -29,7 +29,11 @@ function resemblesHeading({ phrases }, heading) {
   const [sample] = heading.phrases;
   return phrases.every(
     (phrase) =>
-      !phrase.isNamePart && !hasPrice(phrase) && isSameStyle(sample, phrase) && isAligned(sample, phrase),
+      !phrase.isNamePart &&
+      !phrase.status &&
+      !hasPrice(phrase) &&
+      isSameStyle(sample, phrase) &&
+      isAligned(sample, phrase),
   );
 }
 
@@ -38,8 +42,12 @@ function findDayHeadings(lines, sectionStarts) {
   const dayLines = lines.filter(({ phrases }) => phrases.some(hasClearDay));
   const headings = dayLines.filter((line) => isLoneDate(line) && sectionStarts.includes(line));
   if (headings.length === 0 || headings.length < dayLines.length / 2) return [];
-  return lines.filter(
-    (line) => isLoneDate(line) || (resemblesHeading(line, headings[0]) && sectionStarts.includes(line)),
+  // A date between a row's status badge and its name is a field of that row.
+  const isBadge = (line) => sectionStarts.includes(line) && line.phrases.some(({ status }) => status);
+  return lines.filter((line, index) =>
+    sectionStarts.includes(line)
+      ? isLoneDate(line) || resemblesHeading(line, headings[0])
+      : isLoneDate(line) && !isBadge(lines[index - 1]),
   );
 }
 
@@ -57,7 +65,7 @@ function isYearHeading({ phrases }) {
 
 /**
  * A status is a heading, not one order's badge, when it is heavier than the names. In the names' own style
- * it is one only beside a "Completed" heading, since a list may badge only its cancelled orders.
+ * it is one only beside a "Completed" heading, since a list may badge only its canceled orders.
  */
 function findStatusHeadings(lines, sectionStarts) {
   const name = listPhrases(lines).find((phrase) => phrase.name);

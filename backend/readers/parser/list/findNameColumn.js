@@ -10,7 +10,7 @@ import {
   isSameStyle,
 } from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
-import { hasClearDay, hasPrice, isInteger, isPossibleName, isYear } from '../text/phraseQueries.js';
+import { hasClearDay, hasPrice, isPossibleName } from '../text/phraseQueries.js';
 import { isOnlyTerm } from '../vocabulary/index.js';
 
 // Relative to the screen's median. Beyond it, heavier text is a title and no likelier to be a name.
@@ -91,10 +91,9 @@ export function findNameColumn(lines, imageWidth) {
     return prominence * Math.sqrt(coverage) * factor;
   });
 
-  // Regrouping around the typical member recovers names that an atypical sample left out, and "1947".
+  // Regrouping around the typical member recovers names that an atypical sample left out.
   const strokeWidth = calculateMedian(members.map((member) => member.strokeWidth));
   const typicalMember = members.find((member) => member.strokeWidth === strokeWidth);
-  const numericNames = phrases.filter((phrase) => isInteger(phrase) && !isYear(phrase));
-  const typicalColumn = buildColumn(typicalMember, [...candidates, ...numericNames], alignment);
+  const typicalColumn = buildColumn(typicalMember, candidates, alignment);
   return phrases.filter((phrase) => members.includes(phrase) || typicalColumn.members.includes(phrase));
 }

@@ -1,4 +1,5 @@
 /** The rows of a list are alike, so a row that differs from most of the others is doubtful. */
+import { getHeight } from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
 import { isPricedInWholeUnits } from '../text/findPrices.js';
 import { findReadingWarnings } from '../text/findReadingWarnings.js';
@@ -6,6 +7,8 @@ import { hasClearDay } from '../text/phraseQueries.js';
 import { RANKS } from './findTotalCandidates.js';
 
 const EDGE_INDEXES = [0, -1];
+// In text heights: one more line and the gap above it.
+const STATUS_LINE_HEIGHT = 2;
 const FIELD_NAMES = ['name', 'date', 'time', 'total', 'labeledTotal'];
 
 const FEATURE_TESTS = {
@@ -31,13 +34,30 @@ function findMajority(values) {
   return values.filter((value) => value === median).length > values.length / 2 ? median : undefined;
 }
 
-function isStatusLine({ lines, statusPhrase }, lineIndex) {
-  return lines.at(lineIndex).phrases.every((phrase) => phrase === statusPhrase);
+/** Tests for a line with the status and none of the fields whose absence would be noticed. */
+function isStatusLine({ lines, statusPhrase, namePhrase, datePhrase, total }, lineIndex) {
+  const { phrases } = lines.at(lineIndex);
+  const hasOtherField = [namePhrase, datePhrase, total?.phrase].some((phrase) => phrases.includes(phrase));
+  return phrases.includes(statusPhrase) && !hasOtherField;
+}
+
+/**
+ * Returns the rows whose status line could be off screen. When no row shows where statuses are printed, that
+ * is a row with no room for another line below it.
+ */
+function findStatusEdgeRows(rows, viewport) {
+  if (rows.some(FEATURE_TESTS.status)) {
+    const indexes = EDGE_INDEXES.filter((index) => rows.some((row) => isStatusLine(row, index)));
+    return indexes.map((index) => rows.at(index));
+  }
+  return rows.filter(({ lines }) => {
+    const lastLine = lines.at(-1);
+    return viewport.bottom - lastLine.bottom < STATUS_LINE_HEIGHT * getHeight(lastLine.phrases[0]);
+  });
 }
 
 /** Collects what each row is compared with. */
-function summarizeRows(rows) {
-  const statusEdgeIndexes = EDGE_INDEXES.filter((index) => rows.some((row) => isStatusLine(row, index)));
+function summarizeRows(rows, viewport) {
   return {
     usualFeatures: Object.keys(FEATURE_TESTS).filter(
       (feature) => rows.filter(FEATURE_TESTS[feature]).length >= rows.length / 2,
@@ -45,11 +65,11 @@ function summarizeRows(rows) {
     usualFreeLetters: findMajority(rows.map(getFreeLetters)),
     printsCompletion: rows.some(({ statusPhrase }) => statusPhrase?.status === 'completed'),
     edgeRows: EDGE_INDEXES.map((index) => rows.at(index)),
-    statusEdgeRows: statusEdgeIndexes.map((index) => rows.at(index)),
+    statusEdgeRows: findStatusEdgeRows(rows, viewport),
   };
 }
 
-/** Where "Cancelled" is a row's outermost line, the screen's edge can hide it and leave the row looking whole. */
+/** Where "Canceled" is a row's outermost line, the screen's edge can hide it and leave the row looking whole. */
 function isCutOff(row, missingFeatures, { edgeRows, statusEdgeRows }) {
   const lacksField = FIELD_NAMES.some((name) => missingFeatures.has(name));
   return (lacksField && edgeRows.includes(row)) || (!row.statusPhrase && statusEdgeRows.includes(row));
@@ -95,6 +115,7 @@ function hasConflictingFields({ lines, isPartlyRefunded }) {
 function listWarnings(row, summary) {
   const missingFeatures = new Set(summary.usualFeatures.filter((feature) => !FEATURE_TESTS[feature](row)));
   const warnings = findReadingWarnings([row.namePhrase, row.datePhrase, row.timePhrase, row.total?.phrase]);
+  if (row.hasRideTerm) warnings.push('possibly_not_food');
   if (isCutOff(row, missingFeatures, summary)) warnings.push('cut_off');
   if (hasUnknownStatus(row, missingFeatures, summary)) {
     warnings.push(summary.edgeRows.includes(row) ? 'cut_off' : 'low_confidence');
@@ -110,7 +131,7 @@ function listWarnings(row, summary) {
  * @param {import('./readRow.js').Row[]} rows
  * @returns {string[][]} The warning codes of each row.
  */
-export function findRowWarnings(rows) {
-  const summary = summarizeRows(rows);
+export function findRowWarnings(rows, viewport) {
+  const summary = summarizeRows(rows, viewport);
   return rows.map((row) => listWarnings(row, summary));
 }

@@ -1,5 +1,5 @@
 import { classifyLabel } from '../text/classifyLabel.js';
-import { isSentence } from '../text/phraseQueries.js';
+import { hasDay, isSentence } from '../text/phraseQueries.js';
 import { isOnlyTerm } from '../vocabulary/index.js';
 
 /** How likely an amount in a list is to be the order's total, by the text beside it. */
@@ -25,7 +25,8 @@ function rankAmount(phrase, previousPhrase) {
   if (kind === 'paymentMethod' || (!hasOwnLabel && labelPhrase.left === phrase.left)) return RANKS.plain;
   const isFreeText = labelPhrase.freeWordCount > 0;
   if (kind !== null && (hasOwnLabel || !isFreeText)) return null;
-  return isFreeText ? RANKS.besideItem : RANKS.plain;
+  // Free text with a day is a name that ran into its date, not an item.
+  return isFreeText && !hasDay(labelPhrase) ? RANKS.besideItem : RANKS.plain;
 }
 
 /** Returns `{price, phrase, rank}` for each amount in `line` that could be an order's total. */

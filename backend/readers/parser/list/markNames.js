@@ -1,6 +1,8 @@
+import { getHeight, getMiddle, isAligned, isSameStyle } from '../geometry.js';
 import { groupIntoLines, listPhrases } from '../text/buildLines.js';
+import { hasPrice } from '../text/phraseQueries.js';
 import { estimateColumnWidth, findNameParts, joinNameParts } from '../text/readName.js';
-import { findTerm } from '../vocabulary/index.js';
+import { findTerm, isOnlyTerm } from '../vocabulary/index.js';
 import { findNameColumn } from './findNameColumn.js';
 
 /** Returns each name as its parts. Of the phrases in one text box, only the first can start a name. */
@@ -29,25 +31,67 @@ function removeSharedLabel(names) {
   return isShared ? names.map((name, index) => name.slice(labels[index].end).replace(/^[: ]+/, '')) : names;
 }
 
-/**
- * Sets `isNamePart` on every phrase of a restaurant's name, and `name` on its first phrase. A date or a
- * status inside a name is cleared.
- */
+/** A date or a status inside a name is cleared. `name` is undefined for every part but the first. */
+function markNamePart(phrase, name) {
+  const prices = phrase.prices.filter(({ text }) => phrase.text.endsWith(text));
+  return { ...phrase, name, isNamePart: true, prices, printedDate: null, time: null, status: null };
+}
+
+/** Sets `isNamePart` on every phrase of a restaurant's name, and `name` on its first phrase. */
 export function markNames(lines, imageWidth) {
   const partsByName = findNames(lines, imageWidth);
   const names = removeSharedLabel(partsByName.map(joinNameParts));
   const namesByFirstPart = new Map(partsByName.map(([firstPart], index) => [firstPart, names[index]]));
   const nameParts = new Set(partsByName.flat());
   return groupIntoLines(
-    listPhrases(lines).map((phrase) => {
-      if (!nameParts.has(phrase)) return phrase;
-      const name = namesByFirstPart.get(phrase);
-      const prices = phrase.prices.filter(({ text }) => phrase.text.endsWith(text));
-      return { ...phrase, name, isNamePart: true, prices, printedDate: null, time: null, status: null };
-    }),
+    listPhrases(lines).map((phrase) =>
+      nameParts.has(phrase) ? markNamePart(phrase, namesByFirstPart.get(phrase)) : phrase,
+    ),
   );
 }
 
 export function hasName(line) {
   return line.phrases.some(({ name }) => name);
+}
+
+function isOtherField(phrase) {
+  const { text, printedDate, time, status, isItemCount } = phrase;
+  const isInterfaceText = ['historyHeading', 'action'].some((kind) => isOnlyTerm(text, kind));
+  return hasPrice(phrase) || printedDate?.month || time || status || isItemCount || isInterfaceText;
+}
+
+/** Returns each phrase of a row with its vertical `offset` from the row's first price. */
+function listPositions(lines) {
+  const phrases = listPhrases(lines);
+  const price = phrases.find(hasPrice);
+  return price ? phrases.map((phrase) => ({ phrase, offset: getMiddle(phrase) - getMiddle(price) })) : [];
+}
+
+function isSamePosition(first, second) {
+  return (
+    Math.abs(first.offset - second.offset) <= getHeight(first.phrase) / 2 &&
+    isSameStyle(first.phrase, second.phrase) &&
+    isAligned(first.phrase, second.phrase)
+  );
+}
+
+/**
+ * Names each nameless row after the text that stands where other rows have their name, whatever its words:
+ * "The Food Store", "A2B", "Tuesday".
+ *
+ * @param {import('../text/buildLines.js').Line[][]} rows
+ */
+export function markNamesByPosition(rows) {
+  const namePositions = rows.flatMap(listPositions).filter(({ phrase }) => phrase.name);
+  const isName = (position) =>
+    !isOtherField(position.phrase) && namePositions.some((other) => isSamePosition(other, position));
+  return rows.map((lines) => {
+    if (lines.some(hasName)) return lines;
+    const namePhrase = listPositions(lines).find(isName)?.phrase;
+    return groupIntoLines(
+      listPhrases(lines).map((phrase) =>
+        phrase === namePhrase ? markNamePart(phrase, joinNameParts([phrase])) : phrase,
+      ),
+    );
+  });
 }

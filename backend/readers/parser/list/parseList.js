@@ -4,7 +4,7 @@ import { isOnlyTerm } from '../vocabulary/index.js';
 import { findHeadings } from './findHeadings.js';
 import { findRowWarnings } from './findRowWarnings.js';
 import { RANKS } from './findTotalCandidates.js';
-import { markNames } from './markNames.js';
+import { markNames, markNamesByPosition } from './markNames.js';
 import { readCharges } from './readCharges.js';
 import { readRow } from './readRow.js';
 import { splitRows } from './splitRows.js';
@@ -31,8 +31,11 @@ function readRows(lines) {
   const headings = findHeadings(lines);
   const headingLines = Object.values(headings).flat();
   const orderLines = lines.filter((line) => !headingLines.includes(line));
-  const { rows, isCertain } = splitRows(orderLines);
-  return rows.map((rowLines) => ({ ...readRow(rowLines, headings), isBoundaryCertain: isCertain }));
+  const rows = splitRows(orderLines);
+  return markNamesByPosition(rows.map((row) => row.lines)).map((rowLines, index) => ({
+    ...readRow(rowLines, headings),
+    isBoundaryCertain: rows[index].isCertain,
+  }));
 }
 
 /** Where rows list item prices beside a better total, a row with only item prices has lost its total. */
@@ -47,9 +50,8 @@ function discardItemPrices(rows) {
 }
 
 /** One field alone is a banner, or a remnant of an order that another screenshot shows whole. */
-function isOrder({ namePhrase, datePhrase, total, statusPhrase, isRide }) {
-  const isIdentified = total ? namePhrase || datePhrase || statusPhrase : namePhrase && datePhrase;
-  return Boolean(isIdentified) && !isRide;
+function isIdentified({ namePhrase, datePhrase, total, statusPhrase }) {
+  return Boolean(total ? namePhrase || datePhrase || statusPhrase : namePhrase && datePhrase);
 }
 
 function buildDraft(row, warnings) {
@@ -67,10 +69,13 @@ function buildDraft(row, warnings) {
   };
 }
 
-/** @returns {import('../buildOrders.js').Draft[]} */
-export function parseList(lines, imageWidth) {
-  const namedLines = markNames(discardIntegerPrices(removeIntroduction(lines)), imageWidth);
-  const rows = discardItemPrices(readRows(namedLines)).filter(isOrder);
-  const warningsByRow = findRowWarnings(rows);
+/**
+ * @param {{width: number, bottom: number}} viewport The part of the image that shows the list, in pixels.
+ * @returns {import('../buildOrders.js').Draft[]}
+ */
+export function parseList(lines, viewport) {
+  const namedLines = markNames(discardIntegerPrices(removeIntroduction(lines)), viewport.width);
+  const rows = discardItemPrices(readRows(namedLines)).filter((row) => isIdentified(row) && !row.isRide);
+  const warningsByRow = findRowWarnings(rows, viewport);
   return rows.map((row, index) => buildDraft(row, warningsByRow[index]));
 }

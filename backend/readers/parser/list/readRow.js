@@ -18,7 +18,8 @@ import { findTotalCandidates } from './findTotalCandidates.js';
  * @property {object[]} otherAmounts The candidates for the total that have another amount.
  * @property {string[]} freeTexts The labels with free words outside the name, such as items.
  * @property {boolean} isPartlyRefunded
- * @property {boolean} isRide
+ * @property {boolean} isRide Whether a label or a button says so.
+ * @property {boolean} hasRideTerm Also true for "Ride to Airport" and "Top Up Boba".
  * @property {boolean} [isBoundaryCertain] Set by parseList.
  */
 
@@ -45,6 +46,10 @@ function isPartialRefund({ label, prices, isPartialReversal }, total) {
   return isPartialReversal || (hasOtherAmount && hasTerm(label, 'refund'));
 }
 
+function isRideLabel({ label }) {
+  return isOnlyTerm(label, 'ride') || isOnlyTerm(label, 'vehicle');
+}
+
 /** @returns {Row} */
 export function readRow(lines, headings) {
   const phrases = listPhrases(lines);
@@ -67,6 +72,7 @@ export function readRow(lines, headings) {
       .filter((phrase) => phrase.freeWordCount > 0 && !phrase.isNamePart)
       .map(({ label }) => label),
     isPartlyRefunded: phrases.some((phrase) => isPartialRefund(phrase, total)),
-    isRide: phrases.some(({ label }) => hasTerm(label, 'ride') || isOnlyTerm(label, 'vehicle')),
+    isRide: phrases.some((phrase) => !phrase.isNamePart && isRideLabel(phrase)),
+    hasRideTerm: phrases.some((phrase) => isRideLabel(phrase) || hasTerm(phrase.label, 'ride')),
   };
 }

@@ -2,9 +2,8 @@
  * Splits a list into one row of lines per order, whatever the order of its fields: neighboring lines are
  * merged, smallest gap first, unless the result would hold a field twice.
  */
-import { isDeepStrictEqual } from 'node:util';
 import { calculateMedian, getGap } from '../geometry.js';
-import { hasClearDay } from '../text/phraseQueries.js';
+import { hasClearDay, hasDay } from '../text/phraseQueries.js';
 import { hasTerm } from '../vocabulary/index.js';
 import { findTotalCandidates, RANKS } from './findTotalCandidates.js';
 import { hasName } from './markNames.js';
@@ -37,7 +36,8 @@ function listUniqueFields(lines) {
   const fieldsByLine = lines.map(listFields);
   const countField = (field) => fieldsByLine.filter((fields) => fields.includes(field)).length;
   const totalCount = countField('labeledTotal') || countField('plainTotal');
-  const orderCount = Math.max(1, countField('name'), Math.min(totalCount, countField('day')));
+  const dayCount = lines.filter(({ phrases }) => phrases.some(hasDay)).length;
+  const orderCount = Math.max(1, countField('name'), Math.min(totalCount, dayCount));
   return fieldsByLine.map((fields) =>
     fields.filter((field) => countField(field) < orderCount * MAX_FIELDS_PER_ORDER),
   );
@@ -96,17 +96,22 @@ function startsWithWholeRow(rows) {
 }
 
 /**
- * Merges by the true gaps and by the biased gaps. When the two disagree, the one that starts with a whole
- * row is right, as in a list that is not scrolled; when neither does, `isCertain` is false.
+ * Merges by the true gaps and by the biased gaps. The result that starts with a whole row is right, as in a
+ * list that is not scrolled. When neither does, only the rows on which both agree are certain.
  *
- * @returns {{rows: import('../text/buildLines.js').Line[][], isCertain: boolean}}
+ * @returns {{lines: import('../text/buildLines.js').Line[], isCertain: boolean}[]}
  */
 export function splitRows(lines) {
   const fieldsByLine = listUniqueFields(lines);
   const splits = [getGap, measureBiasedGap].map((measureGap) => mergeLines(lines, fieldsByLine, measureGap));
-  const [plainFields, biasedFields] = splits.map((rows) => rows.map(({ fields }) => fields));
-  const certainRows = isDeepStrictEqual(plainFields, biasedFields)
-    ? splits[0]
-    : splits.find(startsWithWholeRow);
-  return { rows: (certainRows ?? splits[0]).map((row) => row.lines), isCertain: certainRows !== undefined };
+  const certainSplit = splits.find(startsWithWholeRow);
+
+  const fieldLines = new Set(lines.filter((_, index) => fieldsByLine[index].length > 0));
+  const buildRowKey = (row) => row.lines.flatMap((line) => (fieldLines.has(line) ? line.top : [])).join();
+  const [plainRows, biasedRows] = splits;
+  const biasedRowKeys = new Set(biasedRows.map(buildRowKey));
+  return (certainSplit ?? plainRows).map((row) => ({
+    lines: row.lines,
+    isCertain: certainSplit !== undefined || biasedRowKeys.has(buildRowKey(row)),
+  }));
 }

@@ -1,17 +1,9 @@
 import { inferCuisine } from '@doughkeep/core/cuisines';
-import {
-  findBest,
-  getGap,
-  getHeight,
-  getMiddle,
-  getProminence,
-  isDirectlyBelow,
-  listNeighbors,
-} from '../geometry.js';
+import { getGap, getHeight, getMiddle, isDirectlyBelow, listNeighbors } from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
 import { classifyLabel } from '../text/classifyLabel.js';
 import { estimateColumnWidth, findNameParts, joinNameParts } from '../text/readName.js';
-import { hasClearDay, hasPrice, isPossibleName } from '../text/phraseQueries.js';
+import { hasClearDay, hasPrice, isFreeText, isPossibleName } from '../text/phraseQueries.js';
 import { findTerm, hasTerm, isOnlyTerm } from '../vocabulary/index.js';
 
 // In text heights, between a label and the name below it.
@@ -19,13 +11,22 @@ const MAX_LABEL_GAP = 1.8;
 // A label further into the text than this is part of a sentence about something else.
 const MAX_LABEL_OFFSET = 36;
 const MAX_NAME_WORD_COUNT = 8;
-const NON_NAME_KINDS = ['personLabel', 'greeting', 'receiptHeading', 'serviceName', 'action'];
-// "How was it?", but not "Taco Time!"
-const MESSAGE_PATTERN = / \p{Ll}.*[?!]$/u;
+const NON_NAME_KINDS = [
+  'personLabel',
+  'greeting',
+  'receiptHeading',
+  'serviceName',
+  'action',
+  'paymentMethod',
+];
+// "How was it?" and "Description:", but not "Taco Time!"
+const MESSAGE_PATTERN = / \p{Ll}.*[?!]$|:$/u;
 
-// Factors of an unlabeled candidate's prominence.
+// Factors of an unlabeled candidate's stroke width. Contrast is left out, since names are often colored.
 const CUISINE_FACTOR = 1.3;
 const ITEM_COUNT_FACTOR = 1.5;
+// Scores this close to the best are a tie. The first wins, as a restaurant precedes the delivery address.
+const MIN_TIE_RATIO = 0.88;
 
 function isCandidate(phrase) {
   return (
@@ -38,12 +39,15 @@ function isCandidate(phrase) {
   );
 }
 
+/** When a price follows on the label's line, the text beside the label belongs to another column. */
 function findValueOfLabel(label, phrases) {
   const neighbors = listNeighbors(phrases, label);
-  return neighbors.slice(neighbors.indexOf(label) + 1).find((phrase) => {
-    const isBeside = phrase.top < getMiddle(label);
+  const laterPhrases = neighbors.slice(neighbors.indexOf(label) + 1);
+  const besidePhrases = laterPhrases.filter(({ top }) => top < getMiddle(label));
+  if (besidePhrases.length > 0 && !besidePhrases.some(hasPrice)) return besidePhrases[0];
+  return laterPhrases.find((phrase) => {
     const overlapsHorizontally = phrase.left < label.right && phrase.right > label.left;
-    return isBeside || (overlapsHorizontally && getGap(label, phrase) <= MAX_LABEL_GAP * getHeight(phrase));
+    return overlapsHorizontally && getGap(label, phrase) <= MAX_LABEL_GAP * getHeight(phrase);
   });
 }
 
@@ -65,7 +69,7 @@ function findLabeledName(phrase, phrases) {
     const text = removePredicate(remainder);
     return isCertainLabel && !hasTerm(text, 'greeting') ? { ...phrase, text } : undefined;
   }
-  const isLabel = isCertainLabel || term.start === 0 || phrase.freeWordCount === 0;
+  const isLabel = isCertainLabel || term.start === 0 || !isFreeText(phrase);
   const value = isLabel ? findValueOfLabel(phrase, phrases) : undefined;
   return value && isCandidate(value) ? value : undefined;
 }
@@ -105,13 +109,14 @@ function findProminentName(lines, phrases) {
   const candidates = phrases
     .filter((phrase) => isCandidate(phrase) && !personNames.has(phrase))
     .filter((phrase) => phrase.top < itemsTop || hasItemCount(phrase));
-  return findBest(
-    candidates,
+  const scores = candidates.map(
     (phrase) =>
-      getProminence(phrase) *
+      phrase.strokeWidth *
       (inferCuisine(phrase.text) ? CUISINE_FACTOR : 1) *
       (hasItemCount(phrase) ? ITEM_COUNT_FACTOR : 1),
   );
+  const minScore = MIN_TIE_RATIO * Math.max(...scores);
+  return candidates.find((_, index) => scores[index] >= minScore);
 }
 
 /** A line with a price, or with a label and its value, continues no name. */

@@ -14,7 +14,7 @@ function isCancellation({ status, freeWordCount }) {
 }
 
 /** A refund beside an amount is a line of the bill, which readBill reports. */
-function isCancelled(lines) {
+function hasCancellation(lines) {
   const isRefundLine = ({ phrases }) =>
     phrases.some(hasPrice) && phrases.some(({ label }) => hasTerm(label, 'refund'));
   return lines.some((line) => line.phrases.some(isCancellation) && !isRefundLine(line));
@@ -45,7 +45,7 @@ export function parseReceipt(lines, imageWidth) {
     restaurant: findRestaurant(lines, imageWidth),
     printedDate: datePhrase?.printedDate ?? null,
     time: timePhrase?.time ?? null,
-    isCancelled: isCancelled(lines),
+    isCancelled: hasCancellation(lines),
     warnings: [...bill.warnings, ...findReadingWarnings([datePhrase, timePhrase])],
   };
 }

@@ -85,10 +85,19 @@ function selectTotal(totals, foodAmount) {
   );
 }
 
-/** Without a subtotal or a charge, the visible items may be only some of the order. */
-function findFoodAmount({ subtotal, items, charges }) {
-  if (subtotal) return subtotal.amount;
-  return items.length > 0 && charges.length > 0 ? sumAmounts(items.map(({ amount }) => amount)) : null;
+/** The second amount is that of a group order, which prints a sum for each person besides the items. */
+function listFoodAmounts({ subtotal, items, charges }, entries) {
+  if (subtotal) return [subtotal.amount, sumKind(entries, 'subtotal')];
+  // Without a subtotal or a charge, the visible items may be only some of the order.
+  if (items.length === 0 || charges.length === 0) return [];
+  const itemSum = sumAmounts(items.map(({ amount }) => amount));
+  return [itemSum, Math.round(itemSum / 2)];
+}
+
+function findFoodAmount(bill, entries) {
+  const amounts = listFoodAmounts(bill, entries);
+  const matchesTotal = (amount) => bill.totals.some((candidate) => matchesSum(candidate, amount));
+  return amounts.find(matchesTotal) ?? amounts[0] ?? null;
 }
 
 /**
@@ -98,7 +107,7 @@ function findFoodAmount({ subtotal, items, charges }) {
 export function readBill(lines) {
   const entries = readEntries(lines);
   const bill = splitBill(entries);
-  const foodAmount = findFoodAmount(bill);
+  const foodAmount = findFoodAmount(bill, entries);
   const selection = selectTotal(bill.totals, foodAmount);
   const { charges } = selection ?? bill;
   const lineSum = bill.subtotal ? sumLines(foodAmount, charges) : null;

@@ -1,3 +1,4 @@
+import { findDate } from '@doughkeep/core/dateText';
 import { getHeight, getMiddle } from '../geometry.js';
 import { joinWrappedDates } from './joinWrappedDates.js';
 import { readPhrases } from './readPhrases.js';
@@ -24,6 +25,20 @@ function isNoise({ text, confidence }) {
   return (
     confidence < (characterCount === SHORT_TEXT_LENGTH ? MIN_SHORT_TEXT_CONFIDENCE : MIN_TEXT_CONFIDENCE)
   );
+}
+
+/** Separates two table cells that were recognized as one box: "06/01/2027 Willow", but not "4 July Cafe". */
+function splitDateCell(textBox) {
+  const { text, left, right } = textBox;
+  const date = findDate(text);
+  if (!date?.year || !text.startsWith(date.text)) return [textBox];
+  const remainder = text.slice(date.text.length).trim();
+  if (!/^\p{Lu}\p{L}[^:]*$/u.test(remainder)) return [textBox];
+  const characterWidth = (right - left) / text.length;
+  return [
+    { ...textBox, text: date.text, right: left + date.text.length * characterWidth },
+    { ...textBox, text: remainder, left: right - remainder.length * characterWidth },
+  ];
 }
 
 function isSameLine(first, second) {
@@ -56,6 +71,8 @@ export function buildLines(textBoxes, currency) {
     ...textBox,
     text: repairText(textBox.text.slice(0, MAX_TEXT_LENGTH)),
   }));
-  const legibleBoxes = joinWrappedDates(repairedBoxes).filter((textBox) => !isNoise(textBox));
+  const legibleBoxes = joinWrappedDates(repairedBoxes.flatMap(splitDateCell)).filter(
+    (textBox) => !isNoise(textBox),
+  );
   return groupIntoLines(legibleBoxes.flatMap((textBox) => readPhrases(textBox, currency)));
 }

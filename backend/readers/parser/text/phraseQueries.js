@@ -2,6 +2,8 @@ import { findBest } from '../geometry.js';
 import { hasTerm } from '../vocabulary/index.js';
 
 const QUANTITY_PATTERN = /^\d+ ?[x×] |[ \d][x×] ?\d+(?!\p{L})|×/iu;
+// No label starts like "The Food Store", although the vocabulary explains each of its words.
+const PROPER_NAME_PATTERN = /^The \p{Lu}/u;
 
 const MIN_SENTENCE_WORD_COUNT = 5;
 
@@ -38,10 +40,14 @@ export function hasClearDay(phrase) {
   return hasDay(phrase) && (phrase.freeWordCount === 0 || phrase.time !== null);
 }
 
+export function isFreeText({ text, freeWordCount }) {
+  return freeWordCount > 0 || PROPER_NAME_PATTERN.test(text);
+}
+
 /** Tests for free text that is neither a sentence, an ordered item nor an offer. */
 export function isPossibleName(phrase) {
   const isOffer = (hasPrice(phrase) || phrase.text.includes('%')) && hasTerm(phrase.label, 'promotion');
-  return phrase.freeWordCount > 0 && !isOffer && !isSentence(phrase) && !QUANTITY_PATTERN.test(phrase.text);
+  return isFreeText(phrase) && !isOffer && !isSentence(phrase) && !QUANTITY_PATTERN.test(phrase.text);
 }
 
 /** Returns the first of the phrases that most clearly give an order's date, or undefined. */

@@ -11,7 +11,7 @@ const MIN_COLUMN_WIDTH = 0.36;
 
 function canContinueName(upper, lower) {
   if (!isDirectlyBelow(upper, lower) || !isSameStyle(upper, lower)) return false;
-  if (hasClearDay(lower) || lower.status !== null) return false;
+  if (hasClearDay(lower) || lower.status !== null || lower.text.includes(':')) return false;
   // The last line of a name may hold no free word: "Restaurant", "88".
   return isPossibleName(lower) || (/^(?:\D+|[\d/]+\)?)$/.test(lower.text) && classifyLabel(lower) === null);
 }

@@ -49,7 +49,7 @@ const KNOWN_KINDS = [
   'interface',
 ];
 
-/** A condition, as in "cannot be cancelled", is no status. */
+/** A condition, as in "cannot be canceled", is no status. */
 function findStatus(label) {
   return STATUSES.find((status) => hasTerm(label, status) && !hasTerm(label, 'condition')) ?? null;
 }

@@ -2,9 +2,12 @@ import { getHeight, getMiddle, isAligned, listNeighbors } from '../geometry.js';
 import { groupIntoLines, listPhrases } from './buildLines.js';
 import { hasPrice, isPossibleName } from './phraseQueries.js';
 
-// As fractions of the image width, which a scrolling capture leaves unchanged.
+// As fractions of the image's shorter side, which a scrolling capture leaves unchanged.
 const STATUS_BAR_HEIGHT = 0.09;
 const TAB_BAR_HEIGHT = 0.25;
+
+// As fractions of the image width.
+const TAB_ICON_HEIGHT = 0.08;
 const MAX_THUMBNAIL_RIGHT = 0.28;
 const MAX_TEXT_COLUMN_LEFT = 0.38;
 
@@ -12,14 +15,16 @@ const MIN_TAB_COUNT = 3;
 // In text heights.
 const MAX_THUMBNAIL_REACH = 3.5;
 
-function isStatusBar({ top, phrases }, { width }) {
+function isStatusBar({ top, phrases }, { width, height }) {
   const hasOrderField = phrases.some(({ printedDate, prices }) => printedDate || prices[0]?.hasMarker);
-  return top < width * STATUS_BAR_HEIGHT && phrases.some(({ time }) => time !== null) && !hasOrderField;
+  const isAtTop = top < Math.min(width, height) * STATUS_BAR_HEIGHT;
+  return isAtTop && phrases.some(({ time }) => time !== null) && !hasOrderField;
 }
 
 function isTabBar({ top, phrases }, { width, height }) {
   const isPlainText = phrases.every(({ text, status }) => status === null && !/\d/.test(text));
-  return top > height - width * TAB_BAR_HEIGHT && phrases.length >= MIN_TAB_COUNT && isPlainText;
+  const isAtBottom = top > height - Math.min(width, height) * TAB_BAR_HEIGHT;
+  return isAtBottom && phrases.length >= MIN_TAB_COUNT && isPlainText;
 }
 
 /** Tests for filter tabs such as "Completed" beside "Cancelled", which describe no order. */
@@ -45,6 +50,13 @@ function isLogoText(phrase, phrases, { width }) {
         lower.top > upper.top && isAligned(upper, lower, ['left']) && [upper, lower].some(isPossibleName),
     ),
   );
+}
+
+/** Returns the `width` and the `bottom` of the part of the image that no tab bar covers. */
+export function findViewport(lines, imageSize) {
+  const { width, height } = imageSize;
+  const tabBar = lines.find((line) => isTabBar(line, imageSize));
+  return { width, bottom: tabBar ? tabBar.top - width * TAB_ICON_HEIGHT : height };
 }
 
 /** Removes the status bar, tab bars and the text inside logos. */

@@ -41,7 +41,7 @@ const REPAIRS = [
   // "GriIl", "EI Sol"
   [/(?<=\p{Ll})(?<!Mc)I|(?<=\b\p{Lu})I(?=\p{Ll})|(?<=\b[AE])I(?= \p{Lu}\p{Ll})/gu, 'l'],
   // "lndian", "lHOP"
-  [/(?<![\p{L}'])l(?=[cdmnrstz]\p{L}|n\b|\p{Lu}{2})/gu, 'I'],
+  [/(?<![\p{L}'])l(?=[cdgjkmnpqrstvz]\p{L}|n\b|\p{Lu}{2})/gu, 'I'],
   // Added spaces: "$12. 50", "£1 6.26", "6:1 1", "1 . Dez", "31 st"
   [/(?<=[$£€₹] ?\d+\.) (?=\d\d\b)|(?<=[$£€₹]\d+) (?=\d+\.\d\d\b)|(?<=(?:[$£€₹]\d+\.|\d:)\d) (?=\d\b)/g, ''],
   [/(?<=\d) (?=\.|(?:st|nd|rd|th)\b)/g, ''],
