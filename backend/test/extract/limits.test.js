@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { ReaderUnavailableError } from '../../app/images/ReaderUnavailableError.js';
 import { createExtractForm } from '../support/createExtractForm.js';
+import { createFakeOrderReader } from '../support/createFakeOrderReader.js';
 import { createBlankImage } from '../support/renderTextImage.js';
 import { assertOutcome } from '../support/responses.js';
 import { createTestServer, setUpTestDatabase } from '../support/testServer.js';
@@ -18,9 +20,9 @@ function postImages(server, images, request) {
   return server.inject({ method: 'POST', url: '/extract', payload: createExtractForm(images), ...request });
 }
 
-async function createRateLimitedServer(testContext) {
+async function createRateLimitedServer(testContext, orderReader) {
   const environment = { IMAGE_RATE_LIMIT: '3' };
-  return (await createTestServer(testContext, testDatabase, { environment })).server;
+  return (await createTestServer(testContext, testDatabase, { environment, orderReader })).server;
 }
 
 for (const [description, images] of [
@@ -66,6 +68,16 @@ test('POST /extract responds 429 with Retry-After once IMAGE_RATE_LIMIT images a
 test('POST /extract does not count the images of a request that it refused with 429', async (t) => {
   const server = await createRateLimitedServer(t);
   assertOutcome(await postImages(server, createFiles(4)), '429 rate_limited');
+
+  assertOutcome(await postImages(server, createFiles(3)), '200');
+});
+
+test('POST /extract does not count the images of a request that it refused with 503', async (t) => {
+  const orderReader = createFakeOrderReader();
+  const error = new ReaderUnavailableError('reader_busy', 'The queue is full', { retryAfterSeconds: 5 });
+  t.mock.method(orderReader, 'readOrders', () => Promise.reject(error), { times: 1 });
+  const server = await createRateLimitedServer(t, orderReader);
+  assertOutcome(await postImages(server, createFiles(1)), '503 reader_busy');
 
   assertOutcome(await postImages(server, createFiles(3)), '200');
 });
