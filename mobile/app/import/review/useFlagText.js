@@ -11,6 +11,7 @@ const DOUBT_MESSAGES = {
   ambiguous_total: 'We’re not sure about the total.',
   possibly_merged: 'The file has no time for it, so it may be several orders in one.',
   ambiguous_fees: 'Its fees may include tax.',
+  possibly_not_food: 'This may not be a food order.',
 };
 
 function describeForeignOrder(
