@@ -1,6 +1,6 @@
 // Positioned text to orders. docs/screenshot-parser.md describes the stages.
 import { buildOrders } from './buildOrders.js';
-import { isOrderList, isOrderReceipt } from './isOrderScreen.js';
+import { flagNonFoodDrafts, isOrderList, isOrderReceipt } from './isOrderScreen.js';
 import { parseList } from './list/parseList.js';
 import { isReceipt } from './receipt/isReceipt.js';
 import { parseReceipt } from './receipt/parseReceipt.js';
@@ -29,5 +29,6 @@ export function parseScreenshot({ width, height, textBoxes }, context) {
 
   const imageSize = { width, height };
   const drafts = readDrafts(removeDecoration(lines, imageSize), findViewport(lines, imageSize));
-  return { orders: buildOrders(drafts, context), failureCode: drafts.length === 0 ? 'not_orders' : null };
+  const orders = buildOrders(flagNonFoodDrafts(lines, drafts), context);
+  return { orders, failureCode: orders.length === 0 ? 'not_orders' : null };
 }

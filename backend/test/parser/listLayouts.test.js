@@ -340,4 +340,35 @@ describe('parseScreenshot on list layouts', () => {
       Nov 28 Willow        $9.25`;
     assert.deepEqual(readFields(screen, ['total']), [[2150], [1800], [925]]);
   });
+
+  test('splits one-line rows that have neither a name nor a date', () => {
+    const screen = `
+      Nachos x 2       $12.00    Delivered
+      Churros x 3      $7.50     Delivered
+      Calzone x 1      $11.00    Delivered`;
+    assert.deepEqual(readFields(screen, ['total']), [[1200], [750], [1100]]);
+  });
+
+  test('takes no name from the badge of an order in progress', () => {
+    const screen = `
+      *Preparing
+      Taco Loco
+      Dec 9 · $9.25`;
+    assert.deepEqual(readFields(screen, ['restaurant']), [['Taco Loco']]);
+  });
+
+  test('reads a status whose "e" was recognized as "c"', () => {
+    const screen = `
+      *Taco Loco
+      Dec 9 · $9.25 · Refundcd`;
+    assert.deepEqual(readFields(screen, ['status']), [['cancelled']]);
+  });
+
+  test('reads no price from an order number that starts with a currency marker', () => {
+    const screen = `
+      *Taco Loco
+      #R12
+      Dec 9 · $19.25 · Delivered`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [[1925, []]]);
+  });
 });

@@ -268,4 +268,43 @@ describe('parseScreenshot warnings on lists', () => {
       Nov 28 · $8.00`;
     assert.deepEqual(readFields(screen, ['warnings']).slice(2), [[[]], [[]]]);
   });
+
+  test('sums the item prices of a row without a total, with a warning', () => {
+    const screen = `
+      *Taco Loco            Dec 9
+
+      Nachos                $6.00
+      Bean Burrito          $8.00
+
+      *Pizza Place          Dec 2
+
+      Calzone               $11.00`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [
+      [1400, ['ambiguous_total']],
+      [1100, []],
+    ]);
+  });
+
+  test('flags a lone order whose only amount stands beside an item', () => {
+    const screen = `
+      *Taco Loco
+      Dec 9 · Delivered
+      Nachos                $6.00`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [[600, ['ambiguous_total']]]);
+  });
+
+  test('flags an unlabeled amount on an order page of more than 10 lines', () => {
+    const screen = `
+      *Taco Loco
+      Dec 9 · Delivered${'\n      1x Nachos'.repeat(8)}
+      $6.00`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [[600, ['ambiguous_total']]]);
+  });
+
+  test('flags an amount whose symbol was read as a letter', () => {
+    const screen = `
+      *Taco Loco            e21.50
+      Dec 9 · Delivered`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [[2150, ['low_confidence']]]);
+  });
 });

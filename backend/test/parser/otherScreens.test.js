@@ -110,6 +110,41 @@ const SCREENS_WITHOUT_ORDERS = {
     Monthly plan          $9.99
     Total                 $9.99
     Next billing date Feb 2, 2027`,
+  'a checkout whose next step reads Order placed': `
+    *Checkout
+    Basket     Payment     Order placed
+    Subtotal              $20.00
+    Total                 $20.00
+    *Place order`,
+  'a checkout whose button is off screen': `
+    Subtotal              $20.00
+    Total                 $20.00
+    *Choose payment`,
+  'a cart with only a subtotal': `
+    *Carnitas Taco
+    *Bean Burrito
+    Subtotal              $12.50`,
+  'a list of credits': `
+    *Sam Okafor           +$21.50
+    Dec 9
+
+    *Ana Ruiz             +$9.25
+    Dec 2`,
+  'a bank statement with one order term': `
+    *Pizza Place          -$21.50
+    Dec 9 · Delivery
+
+    *Alder                -$9.25
+    Dec 2
+
+    *Blue Door            -$4.00
+    Dec 1`,
+  'a utility bill': `
+    *Northern Grid
+    Dec 1, 2026
+    Electricity           $60.00
+    Tax                   $3.00
+    Total                 $63.00`,
   'an empty history': `
     *Past orders
     Nothing here yet`,
@@ -177,5 +212,29 @@ describe('parseScreenshot on screens without orders', () => {
       *Alder                $9.25
       Dec 2`;
     assert.deepEqual(readFields(screen, ['restaurant']), [['Flight Club'], ['Alder']]);
+  });
+
+  test('flags the rows without a cuisine when a list names another purchase and no order term', () => {
+    const screen = `
+      *City Parking         $6.00
+      Dec 9
+
+      *Pizza Place          $21.50
+      Dec 4
+
+      *Alder                $9.25
+      Dec 2`;
+    assert.deepEqual(readFields(screen, ['restaurant', 'warnings']), [
+      ['City Parking', ['possibly_not_food']],
+      ['Pizza Place', []],
+      ['Alder', ['possibly_not_food']],
+    ]);
+  });
+
+  test('ignores the name of another purchase in a list with an order term', () => {
+    const screen = `
+      *Fuel Stop
+      Dec 9 · $9.25 · Delivered`;
+    assert.deepEqual(readFields(screen, ['restaurant', 'warnings']), [['Fuel Stop', []]]);
   });
 });

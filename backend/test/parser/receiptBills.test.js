@@ -229,4 +229,23 @@ describe('parseScreenshot on the bill of a receipt', () => {
       Total                 $22.00`;
     assert.deepEqual(readFields(screen, ['food_amount', 'warnings']), [[2000, []]]);
   });
+
+  test('reads "Total price" below the last charge as the total', () => {
+    const screen = `
+      *Taco Loco
+      Dec 9, 2026
+      Nachos                $6.00
+      Delivery Fee          $2.00
+      Total price           $8.00`;
+    assert.deepEqual(readFields(screen, ['total', 'fees', 'warnings']), [[800, 200, []]]);
+  });
+
+  test('reads a total whose label was recognized as "Tota l"', () => {
+    const screen = `
+      *Taco Loco
+      Dec 9, 2026
+      Nachos                $6.00
+      Tota l                $8.00`;
+    assert.deepEqual(readFields(screen, ['total', 'warnings']), [[800, []]]);
+  });
 });

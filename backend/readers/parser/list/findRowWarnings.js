@@ -9,6 +9,8 @@ import { RANKS } from './findTotalCandidates.js';
 const EDGE_INDEXES = [0, -1];
 // In text heights: one more line and the gap above it.
 const STATUS_LINE_HEIGHT = 2;
+// A lone row with more lines is an order's own page, not a card.
+const MAX_CARD_LINE_COUNT = 10;
 const FIELD_NAMES = ['name', 'date', 'time', 'total', 'labeledTotal'];
 
 const FEATURE_TESTS = {
@@ -59,6 +61,7 @@ function findStatusEdgeRows(rows, viewport) {
 /** Collects what each row is compared with. */
 function summarizeRows(rows, viewport) {
   return {
+    rowCount: rows.length,
     usualFeatures: Object.keys(FEATURE_TESTS).filter(
       (feature) => rows.filter(FEATURE_TESTS[feature]).length >= rows.length / 2,
     ),
@@ -97,6 +100,14 @@ function hasCompetingAmount({ total, otherAmounts }) {
   );
 }
 
+/** On an order's own page the total may be off screen, so an unlabeled amount may be an item's price. */
+function hasPossibleItemPrice({ total, lines }, { rowCount }) {
+  if (rowCount > 1) return false;
+  return (
+    total?.rank === RANKS.besideItem || (total?.rank === RANKS.plain && lines.length > MAX_CARD_LINE_COUNT)
+  );
+}
+
 /** Tests for a date inside other text, and for a time that lost its "PM". */
 function hasDoubtfulDate({ datePhrase, timePhrase }, missingFeatures) {
   return (datePhrase && missingFeatures.has('clearDay')) || (timePhrase && missingFeatures.has('meridiem'));
@@ -123,6 +134,7 @@ function listWarnings(row, summary) {
   if (hasMalformedTotal(row, missingFeatures)) warnings.push('low_confidence');
   if (hasConflictingFields(row) || !row.isBoundaryCertain) warnings.push('low_confidence');
   if (hasCompetingAmount(row) || row.isPartlyRefunded) warnings.push('ambiguous_total');
+  if (hasPossibleItemPrice(row, summary)) warnings.push('ambiguous_total');
   if (hasDoubtfulDate(row, missingFeatures)) warnings.push('ambiguous_date');
   return warnings;
 }

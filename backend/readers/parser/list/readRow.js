@@ -1,8 +1,9 @@
-import { findBest } from '../geometry.js';
+import { sumAmounts } from '@doughkeep/core/money';
+import { findBest, isAligned, isBeside } from '../geometry.js';
 import { listPhrases } from '../text/buildLines.js';
 import { findDatePhrase, findTimePhrase } from '../text/phraseQueries.js';
 import { hasTerm, isOnlyTerm } from '../vocabulary/index.js';
-import { findTotalCandidates } from './findTotalCandidates.js';
+import { findTotalCandidates, RANKS } from './findTotalCandidates.js';
 
 /**
  * The phrases that supply one order's fields. A field that the row does not show is undefined.
@@ -32,12 +33,29 @@ function findHeadingYear(headings, lines) {
   return phrase && (phrase.printedDate?.year ?? Number(phrase.text));
 }
 
-/** Of two equally ranked amounts, the lower is the promotional price that was charged. */
+/** Tests for a column of item prices, each on its own line. */
+function isItemized(candidates) {
+  const phrases = candidates.map(({ phrase }) => phrase);
+  return (
+    candidates.length > 1 &&
+    candidates[0].rank === RANKS.besideItem &&
+    phrases
+      .slice(1)
+      .every((phrase, index) => isAligned(phrase, phrases[0]) && !isBeside(phrase, phrases[index]))
+  );
+}
+
+/** Item prices add up. Of other equally ranked amounts, the lower is the promotional price that was charged. */
 function selectTotal(candidates) {
   const bestRank = Math.max(...candidates.map(({ rank }) => rank));
-  return findBest(
-    candidates.filter(({ rank }) => rank === bestRank),
-    ({ price }) => (price.hasMarker ? -Math.abs(price.amount) : -Number.MAX_VALUE),
+  const bestCandidates = candidates.filter(({ rank }) => rank === bestRank);
+  if (isItemized(bestCandidates)) {
+    const [first] = bestCandidates;
+    const amount = sumAmounts(bestCandidates.map(({ price }) => price.amount));
+    return { ...first, price: { ...first.price, amount } };
+  }
+  return findBest(bestCandidates, ({ price }) =>
+    price.hasMarker ? -Math.abs(price.amount) : -Number.MAX_VALUE,
   );
 }
 

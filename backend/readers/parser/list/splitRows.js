@@ -18,6 +18,10 @@ const MAX_FIELDS_PER_ORDER = 1.5;
 const MAX_TIGHT_GAP = 0.4;
 const MIN_WIDE_GAP = 0.9;
 
+function hasAmount(line) {
+  return findTotalCandidates(line).length > 0;
+}
+
 function listFields(line) {
   const ranks = findTotalCandidates(line).map(({ rank }) => rank);
   const fields = {
@@ -35,9 +39,10 @@ function listFields(line) {
 function listUniqueFields(lines) {
   const fieldsByLine = lines.map(listFields);
   const countField = (field) => fieldsByLine.filter((fields) => fields.includes(field)).length;
-  const totalCount = countField('labeledTotal') || countField('plainTotal');
+  const totalCount = countField('labeledTotal') || countField('plainTotal') || lines.filter(hasAmount).length;
   const dayCount = lines.filter(({ phrases }) => phrases.some(hasDay)).length;
-  const orderCount = Math.max(1, countField('name'), Math.min(totalCount, dayCount));
+  const detailCount = dayCount || Math.max(countField('status'), countField('itemCount'));
+  const orderCount = Math.max(1, countField('name'), Math.min(totalCount, detailCount));
   return fieldsByLine.map((fields) =>
     fields.filter((field) => countField(field) < orderCount * MAX_FIELDS_PER_ORDER),
   );
@@ -64,13 +69,15 @@ function estimateRowGap(fieldsByLine, gaps) {
   return widestGaps.length > 1 ? calculateMedian(widestGaps) : Infinity;
 }
 
-function canMerge(upperFields, lowerFields, relativeGap) {
-  const sharedFieldCount = new Set(upperFields.filter((field) => lowerFields.includes(field))).size;
+function canMerge(upper, lower, relativeGap) {
+  const sharedFieldCount = new Set(upper.fields.filter((field) => lower.fields.includes(field))).size;
   // Tight lines may repeat one field: the dates of ordering and of delivery, or an old and a new price.
   if (relativeGap <= MAX_TIGHT_GAP) return sharedFieldCount <= 1;
   if (relativeGap < MIN_WIDE_GAP) return sharedFieldCount === 0;
   // A wide gap separates a row from a banner or a cut-off row, unless it lies between a name and its details.
-  return sharedFieldCount === 0 && upperFields.includes('name') && lowerFields.length > 0;
+  const addsDetails =
+    lower.fields.length > 0 || (lower.lines.some(hasAmount) && !upper.lines.some(hasAmount));
+  return sharedFieldCount === 0 && upper.fields.includes('name') && addsDetails;
 }
 
 function mergeLines(lines, fieldsByLine, measureGap) {
@@ -81,7 +88,7 @@ function mergeLines(lines, fieldsByLine, measureGap) {
   for (const gapIndex of [...gaps.keys()].sort((first, second) => gaps[first] - gaps[second])) {
     const rowIndex = rows.findIndex((row) => row.lines.at(-1) === lines[gapIndex]);
     const [upper, lower] = rows.slice(rowIndex, rowIndex + 2);
-    if (!canMerge(upper.fields, lower.fields, gaps[gapIndex] / rowGap)) continue;
+    if (!canMerge(upper, lower, gaps[gapIndex] / rowGap)) continue;
     rows.splice(rowIndex, 2, {
       lines: [...upper.lines, ...lower.lines],
       fields: [...upper.fields, ...lower.fields],

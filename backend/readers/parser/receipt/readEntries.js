@@ -74,10 +74,19 @@ function isFeeGroup({ kind, labelPhrase, amount }, index, entries) {
   return amounts.length > 1 && sumAmounts(amounts) === amount;
 }
 
+/** "Total price" is a subtotal above the charges, but the total when it ends the bill directly below one. */
+function isClosingSubtotal(entry, entries) {
+  return (
+    entry.kind === 'subtotal' && entry === entries.at(-1) && ['fee', 'tax'].includes(entries.at(-2)?.kind)
+  );
+}
+
 /** @returns {Entry[]} One entry for each line that has an amount of its own. */
 export function readEntries(lines) {
   const entries = lines.flatMap((line, index) =>
     hasValue(line) ? [readEntry(line, [lines[index - 1], lines[index + 1]])] : [],
   );
-  return entries.filter((entry, index) => !isFeeGroup(entry, index, entries));
+  return entries
+    .filter((entry, index) => !isFeeGroup(entry, index, entries))
+    .map((entry) => (isClosingSubtotal(entry, entries) ? { ...entry, kind: 'total' } : entry));
 }

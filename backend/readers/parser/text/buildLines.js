@@ -17,6 +17,8 @@ const MAX_MIDDLE_OFFSET = 0.6;
 const MIN_TEXT_CONFIDENCE = 0.6;
 const MIN_SHORT_TEXT_CONFIDENCE = 0.9;
 const SHORT_TEXT_LENGTH = 2;
+// "e12.50", but not the version "v1.20" or the quantity "x2.00".
+const MISREAD_SYMBOL_PATTERN = /^(?![vx])[a-z](?=\d+[.,]\d\d$)/;
 
 function isNoise({ text, confidence }) {
   const characterCount = text.match(/[\p{L}\p{Sc}\d]/gu)?.length ?? 0;
@@ -25,6 +27,12 @@ function isNoise({ text, confidence }) {
   return (
     confidence < (characterCount === SHORT_TEXT_LENGTH ? MIN_SHORT_TEXT_CONFIDENCE : MIN_TEXT_CONFIDENCE)
   );
+}
+
+/** An amount whose symbol was read as a letter has an unknown currency, so its confidence is 0. */
+function removeMisreadSymbol(textBox) {
+  const text = textBox.text.replace(MISREAD_SYMBOL_PATTERN, '');
+  return text === textBox.text ? textBox : { ...textBox, text, confidence: 0 };
 }
 
 /** Separates two table cells that were recognized as one box: "06/01/2027 Willow", but not "4 July Cafe". */
@@ -71,7 +79,7 @@ export function buildLines(textBoxes, currency) {
     ...textBox,
     text: repairText(textBox.text.slice(0, MAX_TEXT_LENGTH)),
   }));
-  const legibleBoxes = joinWrappedDates(repairedBoxes.flatMap(splitDateCell)).filter(
+  const legibleBoxes = joinWrappedDates(repairedBoxes.map(removeMisreadSymbol).flatMap(splitDateCell)).filter(
     (textBox) => !isNoise(textBox),
   );
   return groupIntoLines(legibleBoxes.flatMap((textBox) => readPhrases(textBox, currency)));

@@ -51,7 +51,7 @@ const SPACED_NUMBER = `(?<number>\\d{1,3} \\d{3}(?:,\\d\\d)?)${END}`;
 // A dash between spaces separates fields.
 const SIGN = '(?:(?<![^ (])-|^- )?';
 const START = '(?<![\\d#]|\\d[.,:/-])';
-const MARKER_START = '(?:(?<!\\p{L})|(?!\\p{L}))';
+const MARKER_START = '(?<!#)(?:(?<!\\p{L})|(?!\\p{L}))';
 
 /** In order of precedence. A number without separators needs a supported marker that is clearly its own. */
 const PRICE_PATTERNS = [

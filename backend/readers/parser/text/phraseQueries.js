@@ -1,5 +1,5 @@
 import { findBest } from '../geometry.js';
-import { hasTerm } from '../vocabulary/index.js';
+import { hasTerm, isOnlyTerm } from '../vocabulary/index.js';
 
 const QUANTITY_PATTERN = /^\d+ ?[x×] |[ \d][x×] ?\d+(?!\p{L})|×/iu;
 // No label starts like "The Food Store", although the vocabulary explains each of its words.
@@ -44,10 +44,16 @@ export function isFreeText({ text, freeWordCount }) {
   return freeWordCount > 0 || PROPER_NAME_PATTERN.test(text);
 }
 
-/** Tests for free text that is neither a sentence, an ordered item nor an offer. */
+/** Tests for free text that is neither a sentence, an ordered item, an offer nor an order's progress. */
 export function isPossibleName(phrase) {
   const isOffer = (hasPrice(phrase) || phrase.text.includes('%')) && hasTerm(phrase.label, 'promotion');
-  return isFreeText(phrase) && !isOffer && !isSentence(phrase) && !QUANTITY_PATTERN.test(phrase.text);
+  return (
+    isFreeText(phrase) &&
+    !isOffer &&
+    !isSentence(phrase) &&
+    !QUANTITY_PATTERN.test(phrase.text) &&
+    !isOnlyTerm(phrase.label, 'inProgress')
+  );
 }
 
 /** Returns the first of the phrases that most clearly give an order's date, or undefined. */

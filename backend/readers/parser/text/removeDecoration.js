@@ -1,17 +1,21 @@
-import { getHeight, getMiddle, isAligned, listNeighbors } from '../geometry.js';
+import { getGap, getHeight, getMiddle, isAligned, listNeighbors } from '../geometry.js';
+import { isOnlyTerm } from '../vocabulary/index.js';
 import { groupIntoLines, listPhrases } from './buildLines.js';
-import { hasPrice, isPossibleName } from './phraseQueries.js';
+import { hasDay, hasPrice, isPossibleName, isSentence } from './phraseQueries.js';
 
 // As fractions of the image's shorter side, which a scrolling capture leaves unchanged.
 const STATUS_BAR_HEIGHT = 0.09;
 const TAB_BAR_HEIGHT = 0.25;
+const TASKBAR_HEIGHT = 0.06;
 
 // As fractions of the image width.
 const TAB_ICON_HEIGHT = 0.08;
 const MAX_THUMBNAIL_RIGHT = 0.28;
 const MAX_TEXT_COLUMN_LEFT = 0.38;
+const MIN_TASKBAR_CLOCK_LEFT = 0.9;
 
 const MIN_TAB_COUNT = 3;
+const MIN_MENU_LINK_COUNT = 4;
 // In text heights.
 const MAX_THUMBNAIL_REACH = 3.5;
 
@@ -21,8 +25,26 @@ function isStatusBar({ top, phrases }, { width, height }) {
   return isAtTop && phrases.some(({ time }) => time !== null) && !hasOrderField;
 }
 
+/** A desktop's taskbar ends with the current time and date, which are not an order's. */
+function isTaskbar({ top, phrases }, { width, height }) {
+  const { left, time, printedDate } = phrases.at(-1);
+  const endsWithClock = (time || printedDate) && left > width * MIN_TASKBAR_CLOCK_LEFT;
+  return width > height && top > height * (1 - TASKBAR_HEIGHT) && endsWithClock;
+}
+
+/** A website links to "My orders" and "Cart" from every page. */
+function isSiteMenu({ phrases }) {
+  return (
+    phrases.length >= MIN_MENU_LINK_COUNT &&
+    phrases.some(({ text }) => isOnlyTerm(text, 'historyHeading')) &&
+    !phrases.some((phrase) => hasPrice(phrase) || hasDay(phrase))
+  );
+}
+
 function isTabBar({ top, phrases }, { width, height }) {
-  const isPlainText = phrases.every(({ text, status }) => status === null && !/\d/.test(text));
+  const isPlainText = phrases.every(
+    (phrase) => !phrase.status && !/\d/.test(phrase.text) && !isSentence(phrase),
+  );
   const isAtBottom = top > height - Math.min(width, height) * TAB_BAR_HEIGHT;
   return isAtBottom && phrases.length >= MIN_TAB_COUNT && isPlainText;
 }
@@ -44,6 +66,9 @@ function isLogoText(phrase, phrases, { width }) {
       other.left < width * MAX_TEXT_COLUMN_LEFT &&
       Math.abs(getMiddle(other) - getMiddle(phrase)) < MAX_THUMBNAIL_REACH * getHeight(other),
   );
+  // A short name above indented items has nothing beside it.
+  const isNear = (other) => Math.max(getGap(phrase, other), getGap(other, phrase)) <= getHeight(other);
+  if (!neighbors.some(isNear)) return false;
   return neighbors.some((upper) =>
     neighbors.some(
       (lower) =>
@@ -59,10 +84,9 @@ export function findViewport(lines, imageSize) {
   return { width, bottom: tabBar ? tabBar.top - width * TAB_ICON_HEIGHT : height };
 }
 
-/** Removes the status bar, tab bars and the text inside logos. */
+/** Removes the system's bars, navigation bars and the text inside logos. */
 export function removeDecoration(lines, imageSize) {
-  const phrases = listPhrases(
-    lines.filter((line) => !isStatusBar(line, imageSize) && !isTabBar(line, imageSize) && !isFilterBar(line)),
-  );
+  const barTests = [isStatusBar, isTaskbar, isSiteMenu, isTabBar, isFilterBar];
+  const phrases = listPhrases(lines.filter((line) => !barTests.some((isBar) => isBar(line, imageSize))));
   return groupIntoLines(phrases.filter((phrase) => !isLogoText(phrase, phrases, imageSize)));
 }

@@ -30,6 +30,8 @@ const REPAIRS = [
   [/(?<![\p{L}\d])(?=[OIl.,:/]{0,4}\d)[\dOIl.,:/]*[\dO](?![\p{L}\d])/gu, replaceLettersWithDigits],
   // "Dragon ll", but not "Dec ll"
   [/(\p{L}+) ([Il]{2,3})$/u, restoreRomanNumeral],
+  // "Tota l"
+  [/(?<=tota) (?=l\b)/gi, ''],
   // "l item", "Dec 1l", "1lth", "lx"
   [/(?<![^ ])(?:[\dl]?l(?=(?:st|th|x)?(?![^ ,]))|l\d(?=th)|I(?=x ))/g, replaceLettersWithDigits],
   [/\b[li]{2}(?=th\b)/g, '11'],

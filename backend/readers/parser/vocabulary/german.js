@@ -2,12 +2,14 @@ export const GERMAN = {
   completed: 'geliefert, zugestellt, abgeschlossen, abgeholt, ausgeliefert',
   cancelled: `storniert, abgebrochen, abgelehnt, fehlgeschlagen, erstattet, zurückerstattet, rückerstattet,
     nicht geliefert, nicht zugestellt`,
+  inProgress: 'ausstehend, bestätigt, in bearbeitung, in zubereitung, unterwegs',
   condition: 'wird, werden, kann, wenn',
   refund: 'erstattet, zurückerstattet, rückerstattet, erstattung, rückerstattung',
   partial: 'teilweise',
   itemUnit: 'artikel, gericht, gerichte, produkt, produkte, position, positionen',
   vehicle: 'fahrt',
   ride: 'fahrt nach, fahrt zum, fahrt zur, erneut buchen',
+  otherPurchase: 'miete, strom, versicherung, tankstelle, apotheke, drogerie, supermarkt, kino, abo',
 
   subtotal: 'zwischensumme, warenwert, bestellwert',
   total: 'gesamt, gesamtbetrag, gesamtsumme, gesamtpreis, summe, endbetrag, betrag, bezahlt, insgesamt',
@@ -43,5 +45,6 @@ export const GERMAN = {
   checkoutScreen: `warenkorb, kasse, jetzt bestellen, zahlungspflichtig, kostenpflichtig, bestellen und bezahlen,
     bestellung aufgeben`,
   excludedScreen: 'sendungsverfolgung, zurücksenden, einnahmen',
-  unrelatedScreen: 'kontostand, umsätze, überweisung, lastschrift, versand, versandkosten, tisch, rückgeld',
+  unrelatedScreen: `kontostand, umsätze, überweisung, lastschrift, versand, versandkosten, tisch, rückgeld,
+    gehalt, ausgaben`,
 };

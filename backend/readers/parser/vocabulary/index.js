@@ -15,9 +15,11 @@ const OTHER_SERVICE_NAMES = ['GoFood', 'GrabFood', 'ShopeeFood'];
 const MIN_JOINED_WORD_LENGTH = 2;
 const WORDS = new Set(foldText(LANGUAGES.flatMap(Object.values).join()).match(/\p{L}+/gu));
 
-/** Recognition adds and drops spaces and confuses "i" with "l", so a term's pattern allows all three. */
+const CONFUSED_LETTERS = { i: '[il]', l: '[il]', e: '[ec]' };
+
+/** Recognition adds and drops spaces and confuses some letters, so a term's pattern allows all three. */
 function buildTermPattern(term) {
-  return [...term].map((letter) => ('il'.includes(letter) ? '[il]' : letter)).join("[ '-]?");
+  return [...term].map((letter) => CONFUSED_LETTERS[letter] ?? letter).join("[ '-]?");
 }
 
 function compileTerms(terms) {

@@ -1,12 +1,14 @@
 export const INDONESIAN = {
   completed: 'selesai, terkirim, diantar, diterima, sudah sampai, berhasil',
   cancelled: 'dibatalkan, batal, gagal, ditolak, dikembalikan, tidak berhasil',
+  inProgress: 'menunggu, dikonfirmasi, diproses, sedang disiapkan, dalam perjalanan',
   condition: 'akan, dapat, bisa, jika',
   refund: 'dikembalikan, pengembalian',
   partial: 'sebagian',
   itemUnit: 'menu, porsi, barang, produk',
   vehicle: 'mobil, motor',
   ride: 'perjalanan ke, isi saldo',
+  otherPurchase: 'sewa, listrik, pulsa, asuransi, bensin, parkir, apotek, belanja, tiket, tagihan',
 
   subtotal: 'total harga, harga',
   total: 'total pembayaran, total bayar, dibayar, jumlah',
@@ -38,5 +40,5 @@ export const INDONESIAN = {
   checkoutScreen:
     'keranjang, pesan sekarang, pesan dan antar, buat pesanan, konfirmasi pesanan, bayar sekarang',
   excludedScreen: 'lacak paket, pendapatan',
-  unrelatedScreen: 'saldo, mutasi, rekening, kasir, meja, kembalian',
+  unrelatedScreen: 'saldo, mutasi, rekening, kasir, meja, kembalian, gaji, pemasukan, pengeluaran',
 };
