@@ -102,6 +102,12 @@ test('recognizeText omits a faint struck-through price beside black text', async
   assert.deepEqual(await readTexts(image), ['FREE']);
 });
 
+test('recognizeText reads a light gray date on the same line as black text', async () => {
+  const image = await renderTextImage(['<span foreground="#d0d0d0">Dec 14 2026</span>  Delivered']);
+
+  assert.deepEqual(await readTexts(image), ['Dec 14 2026 Delivered']);
+});
+
 test('recognizeText keeps an underlined price', async () => {
   assert.deepEqual(await readTexts(await renderTextImage(['<u>$24.70</u>'])), ['$24.70']);
 });

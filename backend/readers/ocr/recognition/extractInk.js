@@ -15,7 +15,7 @@ const OUTLIER_FRACTION = 0.02;
 
 // Fractions of the region's contrast.
 const NOISE_FRACTION = 0.1;
-const MIN_FAINT_FRACTION = 0.2;
+const MIN_FAINT_FRACTION = 0.15;
 const MAX_FAINT_FRACTION = 0.8;
 
 // Clips the noise at both ends of the range.
@@ -66,12 +66,25 @@ function findWords(difference, core, minPeak) {
   return words;
 }
 
+/** Joins neighboring faint words, since a wide letter such as "D" can split into pieces too narrow to count. */
+function findFaintRuns(words, contrast, height) {
+  const runs = [];
+  words.forEach((word, index) => {
+    if (word.peak >= MAX_FAINT_FRACTION * contrast) return;
+    const run = runs.at(-1);
+    const previousWord = words[index - 1];
+    if (run?.includes(previousWord) && word.left - previousWord.right < height) run.push(word);
+    else runs.push([word]);
+  });
+  return runs.filter((run) => run.at(-1).right - run[0].left >= height);
+}
+
 /** A faint word, such as the gray old price beside a black new one, is scaled by its own contrast. */
 function convertToCoverage(difference, core, contrast) {
   const columnContrasts = new Uint8Array(difference.width).fill(contrast);
-  for (const { left, right, peak } of findWords(difference, core, MIN_FAINT_FRACTION * contrast)) {
-    const isFaintWord = peak < MAX_FAINT_FRACTION * contrast && right - left >= getHeight(core);
-    if (isFaintWord) columnContrasts.fill(peak, left, right);
+  const words = findWords(difference, core, MIN_FAINT_FRACTION * contrast);
+  for (const run of findFaintRuns(words, contrast, getHeight(core))) {
+    columnContrasts.fill(Math.max(...run.map(({ peak }) => peak)), run[0].left, run.at(-1).right);
   }
   const pixels = new Uint8ClampedArray(difference.pixels.length);
   for (let rowStart = 0; rowStart < pixels.length; rowStart += difference.width) {
