@@ -23,5 +23,7 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker with a larger heap can take longer to exit than Jest allows.
+  workerIdleMemoryLimit: '500MB',
   testTimeout: 120_000,
 };
