@@ -26,7 +26,7 @@ export const orderSchema = identifyingFieldsSchema.extend({
   import_id: z.string().nullable(),
   // The timestamp in a UTC export. Unlike `date` and `time`, it is the same in every time zone.
   file_instant: z.string().nullable(),
-  // The values of an imported order before its first edit.
+  // The values of an imported order before its first edit or currency change.
   unedited_fields: identifyingFieldsSchema.nullable(),
 });
 
@@ -47,15 +47,21 @@ export function buildOrder(fields) {
   };
 }
 
+function convertUneditedFields(order, convert) {
+  const { restaurant, date, time, total, unedited_fields: uneditedFields } = order;
+  if (uneditedFields !== null) return { ...uneditedFields, total: convert(uneditedFields.total) };
+  // Several currencies share "$", so the same screenshot can later yield the unconverted total.
+  return order.source === 'screenshot' && total !== null ? { restaurant, date, time, total } : null;
+}
+
 /** Returns `order` with each amount passed through `convert`, which must return null for null. */
 export function convertOrderAmounts(order, convert) {
-  const { unedited_fields: uneditedFields } = order;
   return {
     ...order,
     food_amount: convert(order.food_amount),
     fees: convert(order.fees),
     tips: convert(order.tips),
     total: convert(order.total),
-    unedited_fields: uneditedFields && { ...uneditedFields, total: convert(uneditedFields.total) },
+    unedited_fields: convertUneditedFields(order, convert),
   };
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { convertOrderAmounts } from '../../orders/index.js';
 import { buildReview } from '../../review/index.js';
 import { confirmDrafts, createDrafts, createStoredOrder, listExclusions } from './support.js';
 
@@ -95,6 +96,11 @@ test('buildReview prefers the equal total among file rows of one restaurant and 
 test('buildReview matches an exported row by id after the stored order was edited', () => {
   const storedOrder = createStoredOrder({ id: 'a', restaurant: 'Renamed', date: '2025-01-01', total: 1 });
   assert.deepEqual(listExclusions(createDrafts([{ id: 'a' }]), [storedOrder]), ['already_saved']);
+});
+
+test('buildReview matches a dollar screenshot after its stored order was converted to another dollar', () => {
+  const storedOrder = convertOrderAmounts(createStoredOrder(), (amount) => amount && amount * 2);
+  assert.deepEqual(listExclusions(createDrafts([{}]), [storedOrder]), ['already_saved']);
 });
 
 test('buildReview matches a foreign order whose stored conversion was edited', () => {
