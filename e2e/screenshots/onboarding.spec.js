@@ -30,3 +30,5 @@ captureScreen('onboarding-currency', {
 captureScreen('onboarding-choose-path', { route: 'ChoosePath' });
 
 captureScreen('onboarding-ai-consent', { route: 'AiConsent', params: { nextRouteName: 'Import' } });
+
+captureScreen('onboarding-unconfirmed-deletion', { scenario: 'unconfirmed-deletion' });
