@@ -6,7 +6,7 @@
  * manifest and all of its entries are intact.
  */
 import { z } from 'zod';
-import { DATA_VERSION, migrateFields, NewerVersionError } from './migrations';
+import { assertVersionNotNewer, DATA_VERSION, migrateFields } from './migrations';
 
 const MANIFEST_KEY = 'doughkeep/manifest';
 const ENTRY_KEY_PREFIX = 'doughkeep/entry/';
@@ -50,7 +50,7 @@ export function createFieldStorage(storage, schemasByField) {
     }
     const manifestJson = JSON.parse(manifestText);
     // A newer version may also have changed the manifest's shape.
-    if (manifestJson.version > DATA_VERSION) throw new NewerVersionError(manifestJson.version);
+    assertVersionNotNewer(manifestJson.version);
     const manifest = manifestSchema.parse(manifestJson);
 
     const valuesByKey = new Map();

@@ -13,8 +13,12 @@ export class NewerVersionError extends Error {
   }
 }
 
+export function assertVersionNotNewer(version) {
+  if (version > DATA_VERSION) throw new NewerVersionError(version);
+}
+
 /** Returns `fields`, which were saved at `version`, in the shape of DATA_VERSION. */
 export function migrateFields(fields, version) {
-  if (version > DATA_VERSION) throw new NewerVersionError(version);
+  assertVersionNotNewer(version);
   return MIGRATIONS.slice(version - 1).reduce((migratedFields, migrate) => migrate(migratedFields), fields);
 }
