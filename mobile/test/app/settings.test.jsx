@@ -1,5 +1,5 @@
 import { parseOrderFiles } from '@doughkeep/core/orderFiles';
-import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { applyChange, enterText, getCurrentRouteName, pressControl, renderApp } from '../support/renderApp';
 
 async function chooseYen() {
   await pressControl(/Currency/);
@@ -33,4 +33,12 @@ test('"Export orders" shares a CSV file that holds every order', async () => {
   const [{ fileName, text }] = services.sharing.shareCsv.mock.lastCall;
   const options = { currency: 'USD', locale: 'en-US', timeZone: 'UTC' };
   expect(parseOrderFiles([{ name: fileName, bytes: Buffer.from(text) }], options).orders).toHaveLength(214);
+});
+
+test('a privacy request from Health Connect opens the privacy policy during onboarding', async () => {
+  const { services } = await renderApp();
+
+  await applyChange(services.workouts.requestPrivacyPolicy);
+
+  expect(getCurrentRouteName()).toBe('Privacy');
 });
